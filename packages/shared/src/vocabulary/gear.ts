@@ -1,0 +1,18 @@
+export const SUGGESTED_GEAR: readonly string[] = [
+  "Geological hammer",
+  "Hand lens",
+  "Dilute HCl (10%)",
+  "Safety glasses",
+  "Hard hat",
+  "Gloves",
+  "High-visibility vest",
+  "Cold chisel",
+  "Sample bags and marker",
+  "Scale bar or tape measure",
+  "Backup compass",
+  "First aid kit",
+  "Power bank and cable",
+  "Water and food",
+  "Waterproofs and sun protection",
+  "Maps downloaded for offline use",
+];

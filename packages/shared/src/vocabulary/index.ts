@@ -1,0 +1,8 @@
+export * from "./gear";
+export * from "./hcl";
+export { ROCK_FAMILIES, ROCK_FAMILY_LABELS, type RockFamily } from "./rockTable";
+export * from "./rockTypes";
+export * from "./sampleCodes";
+export * from "./specimens";
+export * from "./suggestions";
+export * from "./textures";
