@@ -1,0 +1,14 @@
+export * from "./angleFields";
+export * from "./attitude";
+export * from "./declination";
+export * from "./geomagneticField";
+export * from "./interference";
+export * from "./lock";
+export * from "./notation";
+export * from "./parseLineAttitude";
+export * from "./parsePlaneAttitude";
+export * from "./placement";
+export * from "./rake";
+export * from "./sensorSample";
+export { COMPASS_MODES, type CompassMode, type MeasuredAxes } from "./stabilityWindow";
+export * from "./vector";

@@ -1,0 +1,30 @@
+export interface Vector3 {
+  x: number;
+  y: number;
+  z: number;
+}
+
+export function addVectors(a: Vector3, b: Vector3): Vector3 {
+  return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  return { x: vector.x * factor, y: vector.y * factor, z: vector.z * factor };
+}
+
+export function computeDotProduct(a: Vector3, b: Vector3): number {
+  return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
+export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
+  return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
+}
+
+export function computeMagnitude(vector: Vector3): number {
+  return Math.sqrt(computeDotProduct(vector, vector));
+}
+
+/** Returns `vector` scaled to length 1. The components are NaN for the zero vector. */
+export function normalizeVector(vector: Vector3): Vector3 {
+  return scaleVector(vector, 1 / computeMagnitude(vector));
+}
