@@ -1,0 +1,6 @@
+export * from "./bounds";
+export * from "./createTileSource";
+export * from "./tileAddress";
+export * from "./tileContent";
+export * from "./tileGrid";
+export type * from "./TileSource";
