@@ -1,0 +1,18 @@
+export { computeGreatCircle, computeSmallCircle } from "./circles";
+export * from "./densityContours";
+export * from "./densityGrid";
+export * from "./meanVector";
+export * from "./orientationSummary";
+export * from "./principalAxes";
+export { projectLine, type NetPoint } from "./projection";
+export * from "./roseBins";
+export * from "./structureGroups";
+export * from "./analysisReport";
+export { buildSelectionPath } from "./figure/analysisPaths";
+export * from "./figure/figure";
+export * from "./figure/legend";
+export { computeNetLayout, convertToNetPoint } from "./figure/netFrame";
+export { createBasicPlot, type StereonetPlot } from "./figure/plot";
+export * from "./figure/shareFigure";
+export * from "./figure/stereonetFigure";
+export * from "./figure/svgMarkup";
