@@ -1,0 +1,4 @@
+export * from "./arTargets";
+export * from "./cameraProjection";
+export * from "./markerLayout";
+export * from "./sampleSmoothing";
