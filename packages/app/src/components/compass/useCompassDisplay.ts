@@ -1,0 +1,72 @@
+import {
+  addVectors,
+  computePlacement,
+  getLockProgress,
+  hasDirection,
+  scaleVector,
+  type LockState,
+  type Vector3,
+} from "@pendage/shared";
+import { useRef, useState } from "react";
+import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import { createStore, type StoreApi } from "zustand";
+import {
+  computeClinometerPose,
+  computeCompassPose,
+  INITIAL_DIAL_POSE,
+  type DialPose,
+} from "./dialPose";
+import {
+  EMPTY_READOUT,
+  formatPlacementReadout,
+  formatTiltReadout,
+  type ReadoutValues,
+} from "./readoutValues";
+
+const DIAL_TIMING = { duration: 100, easing: Easing.linear };
+/** The weight of the previous value in the exponential filter of the clinometer. */
+const GRAVITY_RETENTION = 0.8;
+
+export interface CompassDisplay {
+  dialPose: SharedValue<DialPose>;
+  readoutStore: StoreApi<ReadoutValues>;
+  /** Shows the latest locked reading, or else the live pose. */
+  showCompass(state: LockState, declination: number): void;
+  /** Shows what gravity alone measures. */
+  showClinometer(gravity: Vector3): void;
+}
+
+/** Holds what changes with every sample outside React state, so that a sample renders no screen. */
+export function useCompassDisplay(): CompassDisplay {
+  const dialPose = useSharedValue(INITIAL_DIAL_POSE);
+  const [readoutStore] = useState(() => createStore(() => EMPTY_READOUT));
+  const targetPose = useRef(INITIAL_DIAL_POSE);
+  const filteredGravity = useRef<Vector3>({ x: 0, y: 0, z: 0 });
+
+  function moveDial(pose: DialPose): void {
+    targetPose.current = pose;
+    dialPose.set(withTiming(pose, DIAL_TIMING));
+  }
+
+  function showCompass(state: LockState, declination: number): void {
+    const { mode, frame } = state;
+    if (!frame) return;
+    const reading = state.readings.at(-1);
+    const placement = computePlacement(reading ?? frame, declination);
+    const lockProgress = reading ? 1 : getLockProgress(state);
+    readoutStore.setState(formatPlacementReadout(placement));
+    moveDial(
+      computeCompassPose(targetPose.current, { mode, frame, declination, placement, lockProgress }),
+    );
+  }
+
+  function showClinometer(gravity: Vector3): void {
+    if (!hasDirection(gravity)) return;
+    const retainedGravity = scaleVector(filteredGravity.current, GRAVITY_RETENTION);
+    filteredGravity.current = addVectors(retainedGravity, gravity);
+    readoutStore.setState(formatTiltReadout(filteredGravity.current));
+    moveDial(computeClinometerPose(targetPose.current, filteredGravity.current));
+  }
+
+  return { dialPose, readoutStore, showCompass, showClinometer };
+}

@@ -1,0 +1,97 @@
+import {
+  buildMeasurementValues,
+  EMPTY_ATTITUDE_FIELDS,
+  MANUAL_PROVENANCE,
+  type Measurement,
+  type Station,
+} from "@pendage/shared";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { createMeasurement } from "../../db/measurementRepository";
+import { findStation } from "../../db/stationRepository";
+import { useQuery } from "../../hooks/useQuery";
+import { useCompassPreferences } from "../../stores/compassPreferencesStore";
+import { Button, ChipGroup, LAYOUT, MissingRecordScreen, Screen, Section } from "../ui";
+import { SegmentedControl, type Option } from "../ui";
+import { AttitudeFields } from "./AttitudeFields";
+import { AttitudePreview } from "./AttitudePreview";
+import { DescriptionChips } from "./DescriptionChips";
+import { DiscardGuard } from "./DiscardGuard";
+import { LastSavedRow } from "./LastSavedRow";
+import { StructureTypeChips } from "./StructureTypeChips";
+import { useAttitudeForm } from "./useAttitudeForm";
+import { useMeasurementSeries } from "./useMeasurementSeries";
+
+const KIND_OPTIONS: Option<Measurement["kind"]>[] = [
+  { value: "plane", label: "Plane" },
+  { value: "line", label: "Line" },
+];
+
+export function ManualEntryScreen({ stationId }: { stationId: string }): ReactElement {
+  const station = useQuery(findStation, stationId);
+  return station ? <ManualEntryForm station={station} /> : <MissingRecordScreen noun="station" />;
+}
+
+function ManualEntryForm({ station }: { station: Station }): ReactElement {
+  const series = useMeasurementSeries(station);
+  const compassMode = useCompassPreferences((preferences) => preferences.mode);
+  const state = useAttitudeForm({
+    ...EMPTY_ATTITUDE_FIELDS,
+    kind: compassMode === "line" ? "line" : "plane",
+    method: "numbers",
+    parentPlane: null,
+  });
+  const { form, attitude } = state;
+  const { description } = series;
+  const values = attitude && buildMeasurementValues(attitude, description, MANUAL_PROVENANCE);
+
+  function changeKind(kind: Measurement["kind"]): void {
+    if (kind === form.kind) return;
+    state.update({
+      kind,
+      method: form.method === "rake" ? "numbers" : form.method,
+      parentPlane: null,
+    });
+  }
+
+  function saveMeasurement(): void {
+    state.revealErrors();
+    if (!values) return;
+    const isSaved = series.save((database) => [createMeasurement(database, station.id, values)]);
+    if (isSaved) state.update(EMPTY_ATTITUDE_FIELDS);
+  }
+
+  const descriptionProps = { mode: form.kind, description, onChange: series.describe };
+  return (
+    <Screen
+      title="Enter manually"
+      subtitle={series.subtitle}
+      footer={
+        <View style={LAYOUT.fill}>
+          <LastSavedRow series={series} />
+          <Button label="Save" onPress={saveMeasurement} />
+        </View>
+      }
+    >
+      <View style={LAYOUT.stack}>
+        <SegmentedControl
+          accessibilityLabel="What to enter"
+          options={KIND_OPTIONS}
+          value={form.kind}
+          onChange={changeKind}
+        />
+        <StructureTypeChips {...descriptionProps} />
+      </View>
+      <Section title="Attitude">
+        <AttitudeFields state={state} measurements={series.measurements} />
+      </Section>
+      <AttitudePreview values={values} />
+      <ChipGroup>
+        <DescriptionChips {...descriptionProps} />
+      </ChipGroup>
+      <DiscardGuard
+        hasChanges={Boolean(form.azimuth || form.inclination || form.text || form.rake)}
+      />
+    </Screen>
+  );
+}

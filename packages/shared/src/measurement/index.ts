@@ -1,0 +1,3 @@
+export * from "./attitudeForm";
+export * from "./measurementEdits";
+export * from "./measurementValues";
