@@ -1,0 +1,3 @@
+export * from "./positionFeatures";
+export * from "./sheetFeatures";
+export * from "./stationFeatures";

@@ -1,0 +1,10 @@
+export * from "./builtInLayers";
+export * from "./customLayer";
+export { FRANCE_BOUNDS } from "./frenchTileLayers";
+export * from "./layerCatalog";
+export * from "./layerSelection";
+export type * from "./mapLayer";
+export * from "./tileLayer";
+export * from "./urlTemplate";
+export * from "./viewport";
+export * from "./worldTileLayers";
