@@ -1,4 +1,5 @@
-import type { Bounds, LayerPart, MapLayer, TileLayer } from "../layers";
+import type { Bounds, LayerPart, MapLayer, MapViewport, TileLayer } from "../layers";
+import { wrapLongitude } from "../layers";
 import { countTiles, getLayerBounds, intersectBounds, WORLD_BOUNDS } from "../tiles";
 import { getExtentRanges, type TileArea, type TileExtent } from "./TileArea";
 
@@ -98,6 +99,20 @@ export function planWorldOverview(worldGeology: MapLayer): DownloadPlan {
     minZoom: 0,
     maxZoom: WORLD_OVERVIEW_MAX_ZOOM,
   });
+}
+
+export function isWorldOverview(area: Pick<TileExtent, "bbox" | "maxZoom">): boolean {
+  const coversWorld = area.bbox.every((value, index) => value === WORLD_BOUNDS[index]);
+  return coversWorld && area.maxZoom === WORLD_OVERVIEW_MAX_ZOOM;
+}
+
+/** Returns the whole view, including the side of the antimeridian that `viewport.bounds` omits. */
+export function getDownloadBounds({ lon, bounds }: Pick<MapViewport, "lon" | "bounds">): Bounds {
+  const [west, south, east, north] = bounds;
+  if (west > -180 && east < 180) return bounds;
+  const halfWidth = Math.max(lon - west, east - lon);
+  if (halfWidth >= 180) return [-180, south, 180, north];
+  return [wrapLongitude(lon - halfWidth), south, wrapLongitude(lon + halfWidth), north];
 }
 
 function exceedsLayerTerms(extent: TileExtent): boolean {

@@ -5,3 +5,4 @@ export * from "./downloadPlan";
 export * from "./sourceSelection";
 export * from "./TileArea";
 export type * from "./TileDownloader";
+export { measureSharedByteCount } from "./tileStorage";

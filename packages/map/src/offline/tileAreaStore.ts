@@ -36,7 +36,9 @@ export function createTileAreaStore(repository: TileAreaRepository): TileAreaSto
     progressTimer = undefined;
     if (pendingChanges.size === 0) return;
     try {
-      pendingChanges.forEach((changes, areaId) => repository.updateTileArea(areaId, changes));
+      for (const [areaId, changes] of pendingChanges) {
+        if (Object.keys(changes).length > 0) repository.updateTileArea(areaId, changes);
+      }
     } catch (error) {
       // A full disk must still show in the list. The next run recounts the tiles from the files.
       console.warn("Saving the state of a tile area failed:", error);

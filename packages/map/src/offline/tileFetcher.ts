@@ -7,7 +7,7 @@ const MAX_ATTEMPT_COUNT = 3;
 const MAX_RATE_LIMIT_COUNT = 5;
 
 export interface TileFetcherOptions {
-  tileSource: TileSource;
+  tileSource: Pick<TileSource, "requestTile">;
   layer: TileLayer;
   signal: AbortSignal;
   /** The delay before the second attempt. It doubles for the third. */

@@ -45,6 +45,41 @@ export async function hasSampleTiles(fileStore: FileStore, extent: TileExtent): 
   return !byteCounts.includes(null);
 }
 
+function getLayerRanges(layer: TileLayer, extents: readonly TileExtent[]): TileRange[] {
+  return extents
+    .filter((extent) => getLayerDirectory(extent.layer) === getLayerDirectory(layer))
+    .flatMap(getExtentRanges);
+}
+
+/** Returns the bytes that the sizes of `extents` count more than once because they share tiles. */
+export async function measureSharedByteCount(
+  fileStore: FileStore,
+  extents: readonly TileExtent[],
+): Promise<number> {
+  let byteCount = 0;
+  for (const [index, extent] of extents.entries()) {
+    const earlierRanges = getLayerRanges(extent.layer, extents.slice(0, index));
+    for (const range of getExtentRanges(extent)) {
+      const { z } = range;
+      for (let x = range.minX; x <= range.maxX; x++) {
+        const others = earlierRanges.filter((other) =>
+          containsTile(other, { z, x, y: other.minY }),
+        );
+        if (others.length === 0) continue;
+        const entries = await fileStore.listDirectory(
+          `${getLayerDirectory(extent.layer)}/${z}/${x}`,
+        );
+        for (const entry of entries) {
+          const tile = { z, x, y: Number(entry.name) };
+          const isShared = containsTile(range, tile) && others.some((it) => containsTile(it, tile));
+          if (isShared) byteCount += entry.byteCount;
+        }
+      }
+    }
+  }
+  return byteCount;
+}
+
 async function pruneColumn(
   fileStore: FileStore,
   directory: string,
@@ -66,9 +101,7 @@ export async function deleteUnneededTiles(
   neededExtents: readonly TileExtent[],
 ): Promise<void> {
   const layerDirectory = getLayerDirectory(layer);
-  const layerRanges = neededExtents
-    .filter((extent) => getLayerDirectory(extent.layer) === layerDirectory)
-    .flatMap(getExtentRanges);
+  const layerRanges = getLayerRanges(layer, neededExtents);
   if (layerRanges.length === 0) return fileStore.deletePath(layerDirectory);
   for (const zoomEntry of await fileStore.listDirectory(layerDirectory)) {
     const z = Number(zoomEntry.name);
