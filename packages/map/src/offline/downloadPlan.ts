@@ -9,8 +9,8 @@ export const MAX_DOWNLOAD_ZOOM = 18;
 export const RESERVED_BYTE_COUNT = 50_000_000;
 
 const WORLD_OVERVIEW_MAX_ZOOM = 2;
-/** Tiles of the two coarsest scale bands hold whole continents: 3.1 MB for the first 21. */
-const COARSE_BAND = { maxZoom: 5, averageTileByteCount: 148_000 };
+/** Measured mean tile sizes at zooms 0 to 5 of a banded layer, whose tiles hold whole continents. */
+const COARSE_TILE_BYTE_COUNTS = [714_000, 258_000, 83_000, 706_000, 285_000, 120_000];
 
 export interface DownloadRequest {
   mapLayers: readonly MapLayer[];
@@ -63,8 +63,8 @@ export function countExtentTiles(extent: TileExtent): number {
 function estimateByteCount(extent: TileExtent): number {
   const hasScaleBands = extent.layer.scaleBandMaxZooms.length > 0;
   return getExtentRanges(extent).reduce((total, range) => {
-    const source = hasScaleBands && range.z <= COARSE_BAND.maxZoom ? COARSE_BAND : extent.layer;
-    return total + countTiles([range]) * source.averageTileByteCount;
+    const coarseByteCount = hasScaleBands ? COARSE_TILE_BYTE_COUNTS[range.z] : undefined;
+    return total + countTiles([range]) * (coarseByteCount ?? extent.layer.averageTileByteCount);
   }, 0);
 }
 
