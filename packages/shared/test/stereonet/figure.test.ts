@@ -140,12 +140,20 @@ describe("SVG markup", () => {
 
   test("keeps markup in a project name as text", () => {
     const title = 'Grès & <script>"marl"';
-    const svg = renderFigureSvg(buildShareFigure(buildFullPlot(BEDS), title, "dipDirectionDip"));
+    const svg = renderFigureSvg(
+      buildShareFigure(buildFullPlot(BEDS), { title, subtitle: "ST-001" }, "dipDirectionDip"),
+    );
     expect(new XMLParser().parse(svg).svg.text).toContain(title);
   });
 
   test("of a shared figure states the statistics", () => {
-    const svg = renderFigureSvg(buildShareFigure(buildFullPlot(BEDS), "Jura", "dipDirectionDip"));
+    const svg = renderFigureSvg(
+      buildShareFigure(
+        buildFullPlot(BEDS),
+        { title: "Jura", subtitle: "ST-001" },
+        "dipDirectionDip",
+      ),
+    );
     expect(svg).toContain("Trend/plunge 276/55 · R̄ 0.995 · n 2");
   });
 });

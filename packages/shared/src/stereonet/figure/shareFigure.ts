@@ -9,17 +9,17 @@ import { buildStereonetFigure } from "./stereonetFigure";
 
 const WIDTH = 440;
 const MARGIN = 24;
-const TITLE_HEIGHT = 52;
+const TITLE_HEIGHT = 62;
 const LINE_HEIGHT = 17;
 const LEGEND_TEXT_X = MARGIN + 18;
 const MAX_TITLE_LENGTH = 40;
+const MAX_SUBTITLE_LENGTH = 64;
 const FIELDS_PER_LINE = 3;
 const PALETTE = FIGURE_PALETTES.light;
 
-function truncateTitle(title: string): string {
-  const characters = Array.from(title);
-  if (characters.length <= MAX_TITLE_LENGTH) return title;
-  return `${characters.slice(0, MAX_TITLE_LENGTH - 1).join("")}…`;
+function truncateText(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join("")}…`;
 }
 
 function listResultLines(
@@ -38,7 +38,7 @@ function listResultLines(
 /** Draws `plot` on white as a figure that stands alone: title, caption, legend and statistics. */
 export function buildShareFigure(
   plot: StereonetPlot,
-  title: string,
+  heading: { title: string; subtitle: string },
   notation: AttitudeNotation,
 ): Figure {
   const net = buildStereonetFigure(plot, WIDTH - 2 * MARGIN, PALETTE, {
@@ -65,7 +65,8 @@ export function buildShareFigure(
   const emphasis = { fill: PALETTE.foreground, isBold: true };
   const legendStyle = { x: LEGEND_TEXT_X, textAnchor: "start" as const };
 
-  addLine(truncateTitle(title), { ...emphasis, fontSize: 16 });
+  addLine(truncateText(heading.title, MAX_TITLE_LENGTH), { ...emphasis, fontSize: 16 });
+  addLine(truncateText(heading.subtitle, MAX_SUBTITLE_LENGTH));
   baseline = net.height + LINE_HEIGHT;
   addLine(net.caption);
   if (plot.analysis && plot.diagram === "net") {
