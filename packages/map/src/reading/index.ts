@@ -5,3 +5,4 @@ export * from "./lithologyLegend";
 export * from "./mapScale";
 export * from "./mapUnit";
 export type { MissingUnits, UnitLookupOptions, UnitSearchResult } from "./scaleBandSearch";
+export * from "./timeBar";

@@ -1,4 +1,4 @@
-import { findFrenchSheet, listFrenchSheets, parseMapUnit } from "../../src";
+import { buildTimeBar, findFrenchSheet, listFrenchSheets, parseMapUnit } from "../../src";
 
 describe("parseMapUnit", () => {
   test("takes the name and boundaries of an age from the chart", () => {
@@ -76,5 +76,18 @@ describe("findFrenchSheet", () => {
 
   test("knows 1,059 distinct sheets", () => {
     expect(new Set(listFrenchSheets().map((sheet) => sheet.number)).size).toBe(1059);
+  });
+});
+
+describe("buildTimeBar", () => {
+  test("places a Jurassic unit among the twelve Phanerozoic periods", () => {
+    const bar = buildTimeBar({ startMa: 161.5, endMa: 143.1 });
+    expect(bar.units).toHaveLength(12);
+    expect(bar.startFraction).toBeCloseTo(1 - 161.5 / 538.8);
+  });
+
+  test("covers all of time, without a gap, for a Precambrian unit", () => {
+    const { units } = buildTimeBar({ startMa: 2800, endMa: 2500 });
+    expect(units.reduce((total, unit) => total + unit.startMa - unit.endMa, 0)).toBeCloseTo(4567);
   });
 });
