@@ -1,6 +1,5 @@
-import { FIELD_CAMERA_ZOOM, groupAreas, isWorldOverview, selectTileSources } from "@pendage/map";
-import { type Bounds, type LayerPart, type MapViewport, WORLD_BOUNDS } from "@pendage/map";
-import type { SourceOverride, ViewCoverage } from "@pendage/map";
+import { groupAreas, isWorldOverview, selectTileSources } from "@pendage/map";
+import type { Bounds, LayerPart, MapViewport, SourceOverride, ViewCoverage } from "@pendage/map";
 import { useEffect, useMemo, useState } from "react";
 import { useServices } from "../providers/ServicesContext";
 import { useIsOnline } from "./useIsOnline";
@@ -9,8 +8,8 @@ import { useTileAreas } from "./useTileAreas";
 
 /** How long after its last answer a server is assumed to be reachable in the next view. */
 const REACHABILITY_LIFETIME_MS = 30_000;
-/** Stands for the view until the map reports one, so that every saved layer starts on its files. */
-const UNKNOWN_VIEWPORT = { bounds: WORLD_BOUNDS, cameraZoom: FIELD_CAMERA_ZOOM };
+/** A probe that takes longer withdraws that assumption until it is answered. */
+const SLOW_PROBE_MS = 1500;
 
 export interface ActiveTileSources {
   /** The tile layers to read from files, by id. The others use the network. */
@@ -23,37 +22,43 @@ export interface ActiveTileSources {
 /** Applies `selectTileSources` to the view, and requests the probe tiles that it asks for. */
 export function useActiveTileSources(
   parts: readonly LayerPart[],
-  viewport: MapViewport | null,
+  viewport: MapViewport,
 ): ActiveTileSources {
   const { tileSource } = useServices();
   const areas = useTileAreas();
   const isOnline = useIsOnline();
+  /** By tile layer id; 0 when the last probe failed. */
   const [answerTimesMs, setAnswerTimesMs] = useState<Record<string, number>>({});
-  const view = useStableValue(viewport ?? UNKNOWN_VIEWPORT);
 
-  const reachableLayerIds = useMemo(
-    () =>
-      Object.entries(view === UNKNOWN_VIEWPORT || !isOnline ? {} : answerTimesMs)
-        .filter(([, timeMs]) => Date.now() - timeMs < REACHABILITY_LIFETIME_MS)
-        .map(([layerId]) => layerId),
-    [answerTimesMs, isOnline, view],
-  );
-  const selection = useMemo(
-    () => selectTileSources({ parts, viewport: view, areas, isOnline, reachableLayerIds }),
-    [parts, view, areas, isOnline, reachableLayerIds],
-  );
+  // The time is read when the view changes, so a map at rest never switches source.
+  const view = useMemo(() => ({ viewport, shownAtMs: Date.now() }), [viewport]);
+  const selection = useMemo(() => {
+    const reachableLayerIds = Object.entries(answerTimesMs)
+      .filter(([, timeMs]) => view.shownAtMs - timeMs < REACHABILITY_LIFETIME_MS)
+      .map(([layerId]) => layerId);
+    return selectTileSources({
+      parts,
+      viewport: view.viewport,
+      areas,
+      isOnline,
+      reachableLayerIds,
+    });
+  }, [parts, view, areas, isOnline, answerTimesMs]);
   const probes = useStableValue(
     selection.sources.flatMap(({ layer, probeTile }) => (probeTile ? [{ layer, probeTile }] : [])),
   );
 
   useEffect(() => {
-    if (view === UNKNOWN_VIEWPORT) return;
     const controller = new AbortController();
     for (const { layer, probeTile } of probes) {
-      void tileSource.requestTile(layer, probeTile, controller.signal).then(({ kind }) => {
+      const setAnswerTime = (timeMs: number): void => {
         if (controller.signal.aborted) return;
-        const timeMs = kind === "tile" || kind === "notFound" ? Date.now() : 0;
         setAnswerTimesMs((timesMs) => ({ ...timesMs, [layer.id]: timeMs }));
+      };
+      const timer = setTimeout(() => setAnswerTime(0), SLOW_PROBE_MS);
+      void tileSource.requestTile(layer, probeTile, controller.signal).then(({ kind }) => {
+        clearTimeout(timer);
+        setAnswerTime(kind === "tile" || kind === "notFound" ? Date.now() : 0);
       });
     }
     return () => controller.abort();
@@ -68,8 +73,8 @@ export function useActiveTileSources(
   const outlinedGroups = groupAreas(areas).filter((group) => !isWorldOverview(group));
   return {
     storedSources: useStableValue(Object.fromEntries(storedSources)),
-    maskBoxes: useStableValue(viewport ? selection.maskBoxes : []),
+    maskBoxes: useStableValue(selection.maskBoxes),
     savedBounds: useStableValue(outlinedGroups.map((group) => group.bbox)),
-    coverage: viewport ? selection.coverage : "none",
+    coverage: selection.coverage,
   };
 }
