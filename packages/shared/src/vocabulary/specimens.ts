@@ -1,4 +1,5 @@
-import type { Mineral } from "../schemas";
+import { createFailure, createSuccess, parseDecimal, type Result } from "../common";
+import { mineralSchema, type Mineral } from "../schemas";
 import type { RockFamily } from "./rockTable";
 
 function splitNames(commaSeparatedNames: string): string[] {
@@ -51,4 +52,13 @@ export function computeTotalAbundance(minerals: readonly Pick<Mineral, "abundanc
 /** Formats a mineral with its abundance, if it has one: "Quartz 30%". */
 export function formatMineral(mineral: Pick<Mineral, "name" | "abundancePct">): string {
   return mineral.abundancePct === null ? mineral.name : `${mineral.name} ${mineral.abundancePct}%`;
+}
+
+/** Parses a typed abundance such as "30" or "30 %". Empty text is no abundance. */
+export function parseAbundance(text: string): Result<number | null> {
+  if (text.trim() === "") return createSuccess(null);
+  const value = parseDecimal(text.replace(/%\s*$/, "")) ?? NaN;
+  return mineralSchema.shape.abundancePct.safeParse(value).success
+    ? createSuccess(value)
+    : createFailure("Use a whole number from 0 to 100");
 }

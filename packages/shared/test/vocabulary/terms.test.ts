@@ -3,6 +3,7 @@ import {
   formatSampleCode,
   hasTextureTerm,
   listDistinctLabels,
+  parseAbundance,
   searchLabels,
   toggleTextureTerm,
 } from "../../src";
@@ -50,4 +51,17 @@ test("labels that start with the query come first", () => {
     "Pyrite",
     "Chalcopyrite",
   ]);
+});
+
+test.each([
+  ["", null],
+  ["0", 0],
+  [" 30 %", 30],
+  ["100", 100],
+])("the abundance %j is %s", (text, expected) => {
+  expect(parseAbundance(text)).toEqual({ success: true, data: expected });
+});
+
+test.each(["101", "-1", "2,5", "some", "%"])("the abundance %j is refused", (text) => {
+  expect(parseAbundance(text).success).toBe(false);
 });
