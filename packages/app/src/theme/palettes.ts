@@ -1,0 +1,53 @@
+export const LIGHT_PALETTE = {
+  background: "#F8FAFC",
+  surface: "#FFFFFF",
+  surfaceVariant: "#F1F5F9",
+  /** A control raised above `surfaceVariant`, such as the selected segment. */
+  surfaceRaised: "#FFFFFF",
+  onSurface: "#0F172A",
+  onSurfaceVariant: "#526077",
+  outline: "#7C8AA0",
+  outlineVariant: "#E2E8F0",
+  primary: "#15803D",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#DCFCE7",
+  onPrimaryContainer: "#14532D",
+  warning: "#92400E",
+  warningContainer: "#FEF3C7",
+  error: "#B91C1C",
+  onError: "#FFFFFF",
+  errorContainer: "#FEE2E2",
+  inverseSurface: "#1F2732",
+  inverseOnSurface: "#F1F5F9",
+  inversePrimary: "#4ADE80",
+  /** The user's own position. */
+  location: "#2563EB",
+  backdrop: "rgba(15, 23, 42, 0.4)",
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
+  background: "#0B0F14",
+  surface: "#151B23",
+  surfaceVariant: "#1F2732",
+  surfaceRaised: "#364253",
+  onSurface: "#F1F5F9",
+  onSurfaceVariant: "#9AA8BA",
+  outline: "#6B7A8F",
+  outlineVariant: "#2A3441",
+  primary: "#4ADE80",
+  onPrimary: "#052E16",
+  primaryContainer: "#10351F",
+  onPrimaryContainer: "#BBF7D0",
+  warning: "#FCD34D",
+  warningContainer: "#3B2A08",
+  error: "#F87171",
+  onError: "#450A0A",
+  errorContainer: "#3F1414",
+  inverseSurface: "#E2E8F0",
+  inverseOnSurface: "#0F172A",
+  inversePrimary: "#166534",
+  location: "#60A5FA",
+  backdrop: "rgba(0, 0, 0, 0.6)",
+};
