@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { normalizeSearchText } from "../common";
 
 /** At 4 bytes per code point, this leaves room for the suffixes under a 255-byte name limit. */

@@ -1,0 +1,147 @@
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Measurement,
+  type NotebookRecords,
+  type StationChildren,
+} from "@pendage/shared";
+import { eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Database } from "./database";
+import { checklistItems } from "./schema/checklistItems";
+import { measurements } from "./schema/measurements";
+import { fossils, minerals, samples } from "./schema/observations";
+import { photos } from "./schema/photos";
+import { projects } from "./schema/projects";
+import { stations } from "./schema/stations";
+
+/** The rows of one collection to write or delete. */
+export interface CollectionChanges {
+  upsertedRecords: { id: string }[];
+  deletedIds: string[];
+}
+
+export type NotebookChanges = Record<CollectionName, CollectionChanges>;
+
+const TABLES: Record<CollectionName, SQLiteTable & { id: SQLiteColumn }> = {
+  projects,
+  stations,
+  measurements,
+  minerals,
+  fossils,
+  samples,
+  photos,
+  checklistItems,
+};
+
+/** With 20 columns, this stays far below SQLite's 32,766 parameters per statement. */
+const ROWS_PER_STATEMENT = 200;
+
+/** Breaks ties between equal timestamps, so that a restore keeps the order of every list. */
+const INSERTION_ORDER = sql`rowid`;
+
+function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
+    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  );
+}
+
+/** Returns the projects, stations and checklist of the notebook, or one project and its stations. */
+export function readParentRecords(
+  { orm }: Database,
+  projectId?: string,
+): Pick<NotebookRecords, "projects" | "stations" | "checklistItems"> {
+  const isWholeNotebook = projectId === undefined;
+  return {
+    projects: orm
+      .select()
+      .from(projects)
+      .where(isWholeNotebook ? undefined : eq(projects.id, projectId))
+      .orderBy(projects.createdAt, INSERTION_ORDER)
+      .all(),
+    stations: orm
+      .select()
+      .from(stations)
+      .where(isWholeNotebook ? undefined : eq(stations.projectId, projectId))
+      .orderBy(stations.observedAt, stations.code, INSERTION_ORDER)
+      .all(),
+    checklistItems: isWholeNotebook
+      ? orm.select().from(checklistItems).orderBy(checklistItems.order, INSERTION_ORDER).all()
+      : [],
+  };
+}
+
+/** Yields the children of `stationIds` in batches, so that the caller can pause between them. */
+export function* readStationChildren(
+  { orm }: Database,
+  stationIds: readonly string[],
+): Generator<StationChildren> {
+  for (const ids of splitIntoBatches(stationIds)) {
+    yield {
+      // The table's CHECK constraints guarantee one of the two shapes of `Measurement`.
+      measurements: orm
+        .select()
+        .from(measurements)
+        .where(inArray(measurements.stationId, ids))
+        .orderBy(measurements.takenAt, INSERTION_ORDER)
+        .all() as Measurement[],
+      minerals: orm
+        .select()
+        .from(minerals)
+        .where(inArray(minerals.stationId, ids))
+        .orderBy(minerals.createdAt, INSERTION_ORDER)
+        .all(),
+      fossils: orm
+        .select()
+        .from(fossils)
+        .where(inArray(fossils.stationId, ids))
+        .orderBy(fossils.createdAt, INSERTION_ORDER)
+        .all(),
+      samples: orm
+        .select()
+        .from(samples)
+        .where(inArray(samples.stationId, ids))
+        .orderBy(samples.createdAt, INSERTION_ORDER)
+        .all(),
+      photos: orm
+        .select()
+        .from(photos)
+        .where(inArray(photos.stationId, ids))
+        .orderBy(photos.takenAt, INSERTION_ORDER)
+        .all(),
+    };
+  }
+}
+
+function selectExcludedColumns(table: SQLiteTable): Record<string, SQL> {
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key !== "id");
+  return Object.fromEntries(
+    columns.map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+  );
+}
+
+/** Applies `changes`. Call it inside `Notebook.write`, whose COMMIT checks the foreign keys. */
+export function applyNotebookChanges({ orm }: Database, changes: NotebookChanges): void {
+  // A line can precede the plane that it references. SQLite resets this at the end of the transaction.
+  orm.run(sql`PRAGMA defer_foreign_keys = ON`);
+
+  for (const name of COLLECTION_NAMES) {
+    const table = TABLES[name];
+    for (const ids of splitIntoBatches(changes[name].deletedIds)) {
+      orm.delete(table).where(inArray(table.id, ids)).run();
+    }
+  }
+
+  // Frees the codes that are about to be rewritten, since two stations may have swapped theirs.
+  for (const ids of splitIntoBatches(changes.stations.upsertedRecords.map(({ id }) => id))) {
+    orm.update(stations).set({ code: stations.id }).where(inArray(stations.id, ids)).run();
+  }
+
+  for (const name of COLLECTION_NAMES) {
+    const table = TABLES[name];
+    const set = selectExcludedColumns(table);
+    for (const rows of splitIntoBatches(changes[name].upsertedRecords)) {
+      orm.insert(table).values(rows).onConflictDoUpdate({ target: table.id, set }).run();
+    }
+  }
+}
