@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { computeFitCamera, computeScaleBar, computeViewport, containsPoint } from "../src";
+import { computeRevealCamera } from "../src";
 import { findDrawnPart, findLayerProblem, listCredits, selectDefaultGeologyId } from "../src";
 import { BERN, buildCatalog, buildViewport, getMapLayer, JURA } from "./mapFixtures";
 import { PHONE_MAP_SIZE, REUNION, SEOUL } from "./mapFixtures";
@@ -59,6 +60,24 @@ describe("computeFitCamera", () => {
       }),
       { seed: 3 },
     );
+  });
+});
+
+describe("computeRevealCamera", () => {
+  const size = { width: 400, height: 1024 };
+  // 512 points are 360° / 2^10 near the equator.
+  const halfHeightDegrees = 360 / 1024;
+
+  test("leaves the camera alone when the point is high enough", () => {
+    expect(computeRevealCamera(EQUATOR_CAMERA, size, { lat: 0.3, lon: 0 }, 200)).toBeNull();
+  });
+
+  test.each([
+    { bearing: 0, lat: -halfHeightDegrees, lon: 0 },
+    { bearing: 90, lat: 0, lon: -halfHeightDegrees },
+  ])("lifts the centre to the top edge at bearing $bearing", ({ bearing, lat, lon }) => {
+    const camera = computeRevealCamera({ ...EQUATOR_CAMERA, bearing }, size, EQUATOR_CAMERA, 0);
+    expect(camera).toMatchObject({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });
   });
 });
 

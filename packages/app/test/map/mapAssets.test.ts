@@ -1,16 +1,8 @@
-import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { installMapAssets } from "@pendage/map";
-import { onTestFinished } from "vitest";
-import { createNodeFileStore } from "../fakes/nodeFileStore";
-
-function createTemporaryFileStore() {
-  const directory = mkdtempSync(path.join(tmpdir(), "map-assets-"));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  return createNodeFileStore(directory);
-}
+import { createTemporaryFileStore } from "../support/temporaryFileStore";
 
 test("every glyph range exists, bundled or not", async () => {
   const directory = fileURLToPath(await installMapAssets(createTemporaryFileStore()));

@@ -80,3 +80,31 @@ export function computeFitCamera(points: readonly Coordinates[], size: MapSize):
 export function computeMetresPerPoint({ lat, cameraZoom }: MapCamera): number {
   return (MERCATOR_EXTENT_M * Math.cos(toRadians(lat))) / (WORLD_SIZE * 2 ** cameraZoom);
 }
+
+/**
+ * Returns `camera` panned so that `point` is at most `maxScreenY` points below the top of the map,
+ * or null when it already is.
+ */
+export function computeRevealCamera(
+  camera: MapCamera,
+  size: MapSize,
+  point: Coordinates,
+  maxScreenY: number,
+): MapCamera | null {
+  const worldSize = WORLD_SIZE * 2 ** camera.cameraZoom;
+  const center = projectToTileGrid(camera, 0);
+  // The unit vector that points down the screen, in world coordinates (x east, y south).
+  const downX = -Math.sin(toRadians(camera.bearing));
+  const downY = Math.cos(toRadians(camera.bearing));
+  const offsetX = wrapLongitude(point.lon - camera.lon) / 360;
+  const offsetY = projectToTileGrid(point, 0).y - center.y;
+  const screenY = size.height / 2 + (offsetX * downX + offsetY * downY) * worldSize;
+  if (screenY <= maxScreenY) return null;
+
+  const distance = (screenY - maxScreenY) / worldSize;
+  const { lat, lon } = unprojectWorldPoint(
+    center.x + downX * distance,
+    center.y + downY * distance,
+  );
+  return { lat, lon: wrapLongitude(lon), cameraZoom: camera.cameraZoom, bearing: camera.bearing };
+}

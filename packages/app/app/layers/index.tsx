@@ -1,0 +1,1 @@
+export { LayerListScreen as default } from "../../src/components/layers/LayerListScreen";
