@@ -8,16 +8,8 @@ export const FAKE_ASSISTANT_CREDENTIALS = {
   key: "pendage-test-key-7f3a91c2",
 };
 
-export const FAKE_ASSISTANT_BEHAVIORS = [
-  "reply",
-  "401",
-  "403",
-  "429",
-  "500",
-  "unreadable",
-  "timeout",
-] as const;
-export type FakeAssistantBehavior = (typeof FAKE_ASSISTANT_BEHAVIORS)[number] | "redirect";
+export type FakeAssistantBehavior =
+  "reply" | "401" | "403" | "429" | "500" | "unreadable" | "redirect" | "timeout";
 
 /** Points the fake provider's address at the loopback server. Other addresses are unchanged. */
 export function rewriteAssistantUrl(

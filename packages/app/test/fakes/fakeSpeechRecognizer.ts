@@ -36,7 +36,10 @@ export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
       availability: store.getState().availability,
       locale: "en-GB",
     }),
-    requestMicrophonePermission: async () => store.getState().permission,
+    async requestMicrophonePermission() {
+      if (store.getState().permission === "undetermined") store.setState({ permission: "granted" });
+      return store.getState().permission;
+    },
     downloadDictationLanguage: async () => store.setState({ availability: "ready" }),
     transcribe(_locale, listener) {
       const { phrase, wordIntervalMs, endReason } = store.getState();

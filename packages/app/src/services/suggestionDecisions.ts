@@ -1,0 +1,51 @@
+import { ROCK_TYPES, normalizeSearchText, type AiLabel, type Photo } from "@pendage/shared";
+import type { Database } from "../db/database";
+import { insertFossil, listFossils } from "../db/fossilRepository";
+import { insertMineral, listMinerals } from "../db/mineralRepository";
+import { updatePhoto } from "../db/photoRepository";
+import { updateStation } from "../db/stationRepository";
+
+function includesName(names: string[], name: string): boolean {
+  return names.map(normalizeSearchText).includes(normalizeSearchText(name));
+}
+
+/** Sets the rock type, or adds the mineral or fossil unless the station already lists it. */
+function applySuggestion(
+  database: Database,
+  stationId: string,
+  { category, label }: AiLabel,
+): void {
+  if (category === "rock") {
+    const rockType = ROCK_TYPES.find(({ name }) => name === label);
+    if (!rockType) throw new RangeError(`label must be a rock type name, received "${label}"`);
+    updateStation(database, stationId, { rockType: rockType.id });
+  } else if (category === "mineral") {
+    const names = listMinerals(database, stationId).map(({ name }) => name);
+    if (!includesName(names, label))
+      insertMineral(database, stationId, { name: label, abundancePct: null });
+  } else {
+    const taxa = listFossils(database, stationId).map(({ taxon }) => taxon);
+    if (!includesName(taxa, label))
+      insertFossil(database, stationId, { taxon: label, preservation: null });
+  }
+}
+
+/** Records the user's answer to `suggestion`. Only "accepted" changes the station. */
+export function recordDecision(
+  database: Database,
+  photo: Photo,
+  suggestion: AiLabel,
+  decision: AiLabel["decision"],
+): void {
+  if (decision === "accepted") applySuggestion(database, photo.stationId, suggestion);
+  // A station has one rock type, so accepting a rock withdraws the earlier acceptance.
+  const replacesAcceptedRock = decision === "accepted" && suggestion.category === "rock";
+  const aiLabels = photo.aiLabels.map((label) => {
+    if (label.category !== suggestion.category) return label;
+    if (label.label === suggestion.label) return { ...label, decision };
+    return replacesAcceptedRock && label.decision === "accepted"
+      ? { ...label, decision: null }
+      : label;
+  });
+  updatePhoto(database, photo.id, { aiLabels });
+}
