@@ -20,6 +20,9 @@ const config: ExpoConfig = {
   icon: "./assets/generated/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

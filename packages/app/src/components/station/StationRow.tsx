@@ -1,0 +1,104 @@
+import {
+  formatAttitude,
+  formatCount,
+  formatLithology,
+  formatStationTitle,
+  getChronoUnit,
+  selectTextColor,
+} from "@pendage/shared";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { StationSummary } from "../../db/stationListRepository";
+import { useSettings } from "../../stores/settingsStore";
+import { SPACE, useAppTheme } from "../../theme";
+import { AccuracyBadge, isAccuracyPoor } from "../position/AccuracyBadge";
+import { StructureSymbol } from "../structure/StructureSymbol";
+import { Badge, Card, Icon, Text, Touchable, type IconName } from "../ui";
+
+function CountLabel({ icon, count }: { icon: IconName; count: number }): ReactElement {
+  return (
+    <View style={styles.count}>
+      <Icon name={icon} size={14} color="onSurfaceVariant" />
+      <Text variant="caption" color="onSurfaceVariant">
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+/** The station's main structure symbol on the chart colour of its age. */
+function StationTile({ station }: { station: StationSummary }): ReactElement {
+  const { colors } = useAppTheme();
+  const ageColor = getChronoUnit(station.chronoUnitId)?.colorHex;
+  const symbolColor = ageColor && selectTextColor(ageColor);
+  return (
+    <View style={[styles.tile, { backgroundColor: ageColor ?? colors.surfaceVariant }]}>
+      {station.primaryAttitude ? (
+        <StructureSymbol attitude={station.primaryAttitude} colorHex={symbolColor} />
+      ) : (
+        <Icon name="location-outline" color="onSurfaceVariant" colorHex={symbolColor} />
+      )}
+    </View>
+  );
+}
+
+export function StationRow({ station }: { station: StationSummary }): ReactElement {
+  const notation = useSettings((settings) => settings.attitudeNotation);
+  const { primaryAttitude, accuracyM } = station;
+  const attitudeText = primaryAttitude && formatAttitude(primaryAttitude, notation);
+  const description =
+    [formatLithology(station), getChronoUnit(station.chronoUnitId)?.name]
+      .filter(Boolean)
+      .join(" · ") || station.notesExcerpt.trim();
+  const spokenParts = [
+    formatStationTitle(station),
+    description,
+    attitudeText,
+    formatCount(station.measurementCount, "measurement"),
+    formatCount(station.photoCount, "photo"),
+  ];
+
+  return (
+    <Touchable
+      accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
+      onPress={() => router.navigate(`/station/${station.id}`)}
+    >
+      <Card style={styles.card}>
+        <StationTile station={station} />
+        <View style={styles.text}>
+          <Text numberOfLines={2}>
+            <Text weight="bold">{station.code}</Text>
+            {station.name ? ` ${station.name}` : ""}
+          </Text>
+          {description ? (
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+              {description}
+            </Text>
+          ) : null}
+          <View style={styles.details}>
+            <CountLabel icon="compass-outline" count={station.measurementCount} />
+            <CountLabel icon="image-outline" count={station.photoCount} />
+            {station.lat === null && <Badge tone="warning" label="No position" />}
+            {accuracyM !== null && isAccuracyPoor(accuracyM) && (
+              <AccuracyBadge accuracyM={accuracyM} />
+            )}
+          </View>
+        </View>
+        {attitudeText && (
+          <Text variant="number" maxFontSizeMultiplier={1.2}>
+            {attitudeText}
+          </Text>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  tile: { width: 48, height: 48, borderRadius: 10, alignItems: "center", justifyContent: "center" },
+  text: { flex: 1, gap: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.md },
+  count: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+});

@@ -1,0 +1,91 @@
+import { test as baseTest, expect, type Locator, type Page } from "@playwright/test";
+
+export interface PreviewOptions {
+  /** Multiplies font sizes in screenshots, as the phone's text size setting does. */
+  textScale: number;
+}
+
+interface SampleIds {
+  projectId: string;
+  stationId: string;
+}
+
+const SHEET_ANIMATION_MS = 400;
+
+/** Runs in the page. Each element is scaled once, from the size that its style gives it. */
+function scaleText(textScale: number) {
+  const elements = document.querySelectorAll<HTMLElement>(
+    ".phone :is([dir=auto], input, textarea)",
+  );
+  for (const element of elements) {
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+    if (element.dataset.isScaled || !fontFamily.startsWith("Inter")) continue;
+    element.dataset.isScaled = "true";
+    element.style.fontSize = `${parseFloat(fontSize) * textScale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * textScale}px`;
+  }
+}
+
+function createPreview(page: Page, projectName: string, textScale: number) {
+  const panel = page.getByRole("complementary", { name: "Simulated phone" });
+
+  /** Loads `path`. The notebook survives this; the panel's settings return to their defaults. */
+  async function open(path = "/") {
+    await expect(page.locator("[data-saving=true]")).toHaveCount(0);
+    await page.goto(path);
+    await expect(page.locator(".phone").getByRole("heading").first()).toBeVisible({
+      timeout: 120_000,
+    });
+  }
+
+  async function control(action: (panel: Locator) => Promise<unknown>) {
+    await page.getByRole("button", { name: "Show panel" }).click();
+    await action(panel);
+    await page.getByRole("button", { name: "Hide panel" }).click();
+  }
+
+  async function insertRecords(action: (panel: Locator) => Promise<unknown>): Promise<SampleIds> {
+    await open();
+    await control(action);
+    return JSON.parse(
+      (await page.locator("[data-inserted-ids]").getAttribute("data-inserted-ids")) ?? "",
+    );
+  }
+
+  return {
+    open,
+    control,
+    /** Opens Home and adds "Jura mapping camp". `stationId` is its last station, ST-014. */
+    loadSampleNotebook: () => insertRecords(() => panel.getByText("Load sample notebook").click()),
+    /** Opens Home and adds "Large survey", with 10 random measurements a station. */
+    generateProject: (stationCount: number) =>
+      insertRecords(async () => {
+        await panel.getByLabel("Station count").fill(String(stationCount));
+        await panel.getByText("Generate a large project").click({ timeout: 240_000 });
+      }),
+    async capture(name: string) {
+      await page.waitForTimeout(SHEET_ANIMATION_MS);
+      if (textScale !== 1) await page.evaluate(scaleText, textScale);
+      await page.screenshot({
+        path: `screenshots/${projectName.replace("screenshots-", "")}/${name}.png`,
+        style: ".handle { visibility: hidden; }",
+      });
+    },
+  };
+}
+
+export type Preview = ReturnType<typeof createPreview>;
+
+export const test = baseTest.extend<PreviewOptions & { preview: Preview }>({
+  textScale: [1, { option: true }],
+  preview: async ({ page, textScale }, provide, testInfo) => {
+    const pageErrors: Error[] = [];
+    page.on("pageerror", (error) => pageErrors.push(error));
+    // Against a running Metro server, a file change must not reload the page during a test.
+    await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+    await provide(createPreview(page, testInfo.project.name, textScale));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
