@@ -17,6 +17,7 @@ const MAX_DIAL_SIZE = 440;
 
 interface CompassDialProps {
   pose: SharedValue<DialPose>;
+  lockProgress: SharedValue<number>;
   mode: CompassMode;
   lineType: LineType;
   /** Null when north is unknown. */
@@ -48,7 +49,7 @@ export function CompassDial(props: CompassDialProps): ReactElement {
         accessibilityLabel="Compass dial"
         style={[styles.dial, { width: size, height: size }]}
       >
-        <LockRing pose={pose} hasWarning={props.hasWarning} />
+        <LockRing progress={props.lockProgress} hasWarning={props.hasWarning} />
         <Animated.View style={[StyleSheet.absoluteFill, scaleStyle]}>
           <DialTicks />
           {declination !== null && <NorthMarks declination={declination} />}

@@ -18,8 +18,16 @@ import { DescriptionChips } from "../measurement/DescriptionChips";
 import { LastSavedRow } from "../measurement/LastSavedRow";
 import { StructureTypeChips } from "../measurement/StructureTypeChips";
 import { useMeasurementSeries } from "../measurement/useMeasurementSeries";
-import { Button, EmptyState, LAYOUT, MissingRecordScreen, Notice, Screen } from "../ui";
-import { SegmentedControl, type Option } from "../ui";
+import {
+  Button,
+  EmptyState,
+  LAYOUT,
+  MissingRecordScreen,
+  Notice,
+  Screen,
+  SegmentedControl,
+  type Option,
+} from "../ui";
 import { CompassActions } from "./CompassActions";
 import { CompassDial } from "./CompassDial";
 import { CompassHelpSheet } from "./CompassHelpSheet";
@@ -94,7 +102,7 @@ function StationCompass({ station }: { station: Station }): ReactElement {
         <EmptyState
           illustration="compass"
           title={UNAVAILABLE_MESSAGE}
-          message="The phone’s motion sensors are sending nothing. The dial returns as soon as they do."
+          message="The phone’s motion sensors are not answering. The dial returns when they do."
         />
       ) : (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -110,6 +118,7 @@ function StationCompass({ station }: { station: Station }): ReactElement {
           <CompassReadout store={compass.readoutStore} mode={mode} />
           <CompassDial
             pose={compass.dialPose}
+            lockProgress={compass.lockProgress}
             mode={mode}
             lineType={series.description.lineType}
             declination={hasCompass ? context.declination : null}
@@ -121,7 +130,7 @@ function StationCompass({ station }: { station: Station }): ReactElement {
               <CompassStatus compass={compass} context={context} />
               <View style={styles.details}>
                 <LastSavedRow series={series} />
-                <DescriptionChips {...descriptionProps} />
+                <DescriptionChips {...descriptionProps} isCompact />
               </View>
             </>
           ) : (
@@ -140,6 +149,7 @@ const styles = StyleSheet.create({
   details: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     justifyContent: "center",
     columnGap: SPACE.sm,
   },

@@ -3,7 +3,6 @@ import Animated, { useAnimatedProps, type SharedValue } from "react-native-reani
 import { Circle, G } from "react-native-svg";
 import { useAppTheme } from "../../theme";
 import { DialLayer } from "./DialLayer";
-import type { DialPose } from "./dialPose";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -12,15 +11,15 @@ const RING_WIDTH = 4.5;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 
 interface LockRingProps {
-  pose: SharedValue<DialPose>;
+  progress: SharedValue<number>;
   hasWarning: boolean;
 }
 
 /** The face of the dial, and the ring that fills clockwise from the top while the phone is still. */
-export function LockRing({ pose, hasWarning }: LockRingProps): ReactElement {
+export function LockRing({ progress, hasWarning }: LockRingProps): ReactElement {
   const { colors } = useAppTheme();
   const progressProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE * (1 - pose.get().lockProgress),
+    strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
   }));
   return (
     <DialLayer>

@@ -12,11 +12,11 @@ import {
 } from "@pendage/shared";
 
 /**
- * Everything on the dial that moves. Azimuths are in degrees and accumulate past 360, so that an
+ * The positions of the scale, the symbols and the bubble. Azimuths are in degrees and accumulate past 360, so that an
  * animation between two poses takes the short way through north.
  */
 export type DialPose = Record<
-  "topAzimuth" | "dipDir" | "dip" | "trend" | "lockProgress" | "bubbleX" | "bubbleY",
+  "topAzimuth" | "dipDir" | "dip" | "trend" | "bubbleX" | "bubbleY",
   number
 >;
 
@@ -25,7 +25,6 @@ export const INITIAL_DIAL_POSE: DialPose = {
   dipDir: 90,
   dip: 0,
   trend: 0,
-  lockProgress: 0,
   bubbleX: 0,
   bubbleY: 0,
 };
@@ -51,7 +50,6 @@ interface CompassPoseInput {
   declination: number;
   /** The locked placement, or else the live one. */
   placement: Placement;
-  lockProgress: number;
 }
 
 export function computeCompassPose(previousPose: DialPose, input: CompassPoseInput): DialPose {
@@ -64,7 +62,6 @@ export function computeCompassPose(previousPose: DialPose, input: CompassPoseInp
     dipDir: unwrapAzimuth(previousPose.dipDir, placement.plane.dipDir),
     dip: placement.plane.dip,
     trend: unwrapAzimuth(previousPose.trend, placement.line.trend),
-    lockProgress: input.lockProgress,
   };
 }
 
@@ -76,6 +73,5 @@ export function computeClinometerPose(previousPose: DialPose, gravity: Vector3):
     dipDir: unwrapAzimuth(previousPose.dipDir, toDegrees(Math.atan2(gravity.x, gravity.y))),
     dip: computeTilt(gravity).dip,
     trend: unwrapAzimuth(previousPose.trend, gravity.y < 0 ? 180 : 0),
-    lockProgress: 0,
   };
 }

@@ -20,7 +20,10 @@ import { useCompassDisplay, type CompassDisplay } from "./useCompassDisplay";
 /** Keeps a field near the threshold from switching the warning on and off. */
 const MIN_WARNING_DURATION_MS = 1500;
 
-export interface Compass extends Pick<CompassDisplay, "dialPose" | "readoutStore"> {
+export interface Compass extends Pick<
+  CompassDisplay,
+  "dialPose" | "lockProgress" | "readoutStore"
+> {
   sensorStatus: OrientationStatus;
   /** The unsaved readings, oldest first. */
   readings: readonly LockedReading[];
@@ -81,6 +84,7 @@ export function useCompass(initialMode: CompassMode, context: MagneticContext): 
 
   return {
     dialPose: display.dialPose,
+    lockProgress: display.lockProgress,
     readoutStore: display.readoutStore,
     sensorStatus,
     readings,

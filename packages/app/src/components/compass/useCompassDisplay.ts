@@ -29,6 +29,8 @@ const GRAVITY_RETENTION = 0.8;
 
 export interface CompassDisplay {
   dialPose: SharedValue<DialPose>;
+  /** From 0 to 1. */
+  lockProgress: SharedValue<number>;
   readoutStore: StoreApi<ReadoutValues>;
   /** Shows the latest locked reading, or else the live pose. */
   showCompass(state: LockState, declination: number): void;
@@ -39,8 +41,10 @@ export interface CompassDisplay {
 /** Holds what changes with every sample outside React state, so that a sample renders no screen. */
 export function useCompassDisplay(): CompassDisplay {
   const dialPose = useSharedValue(INITIAL_DIAL_POSE);
+  const lockProgress = useSharedValue(0);
   const [readoutStore] = useState(() => createStore(() => EMPTY_READOUT));
   const targetPose = useRef(INITIAL_DIAL_POSE);
+  const targetProgress = useRef(0);
   const filteredGravity = useRef<Vector3>({ x: 0, y: 0, z: 0 });
 
   function moveDial(pose: DialPose): void {
@@ -48,16 +52,21 @@ export function useCompassDisplay(): CompassDisplay {
     dialPose.set(withTiming(pose, DIAL_TIMING));
   }
 
+  function fillRing(progress: number): void {
+    // Restarting the animation with each sample would keep a full ring from ever closing.
+    if (progress === targetProgress.current) return;
+    targetProgress.current = progress;
+    lockProgress.set(withTiming(progress, DIAL_TIMING));
+  }
+
   function showCompass(state: LockState, declination: number): void {
     const { mode, frame } = state;
-    if (!frame) return;
     const reading = state.readings.at(-1);
+    fillRing(reading ? 1 : getLockProgress(state));
+    if (!frame) return;
     const placement = computePlacement(reading ?? frame, declination);
-    const lockProgress = reading ? 1 : getLockProgress(state);
     readoutStore.setState(formatPlacementReadout(placement));
-    moveDial(
-      computeCompassPose(targetPose.current, { mode, frame, declination, placement, lockProgress }),
-    );
+    moveDial(computeCompassPose(targetPose.current, { mode, frame, declination, placement }));
   }
 
   function showClinometer(gravity: Vector3): void {
@@ -68,5 +77,5 @@ export function useCompassDisplay(): CompassDisplay {
     moveDial(computeClinometerPose(targetPose.current, filteredGravity.current));
   }
 
-  return { dialPose, readoutStore, showCompass, showClinometer };
+  return { dialPose, lockProgress, readoutStore, showCompass, showClinometer };
 }

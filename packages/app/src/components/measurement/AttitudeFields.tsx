@@ -14,8 +14,17 @@ import { StyleSheet, View } from "react-native";
 import { useSettings } from "../../stores/settingsStore";
 import { FONT_FAMILY } from "../../theme";
 import { StructureSymbol } from "../structure/StructureSymbol";
-import { LAYOUT, ListCard, ListRow, Notice, OptionSheet, SegmentedControl, TextField } from "../ui";
-import type { Option, TextFieldProps } from "../ui";
+import {
+  LAYOUT,
+  ListCard,
+  ListRow,
+  Notice,
+  OptionSheet,
+  SegmentedControl,
+  TextField,
+  type Option,
+  type TextFieldProps,
+} from "../ui";
 import { formatStructureName } from "./measurementText";
 import type { AttitudeFormState } from "./useAttitudeForm";
 
@@ -29,11 +38,11 @@ const LINE_METHODS: Option<AttitudeForm["method"]>[] = [
 ];
 
 function getTextHint(kind: AttitudeForm["kind"], notation: AttitudeNotation): string {
-  if (kind === "line") return "130/25 (trend/plunge), 25 to 130, 25 S50E or N130 25SE";
+  if (kind === "line") return "Such as 130/25 (trend/plunge), 25→130, 25 S50E or N130 25SE";
   const hasBarePair = notation === "dipDirectionDip" || notation === "rightHandRule";
   const example = formatPlaneAttitude({ dipDir: 118, dip: 32 }, notation);
   const barePair = hasBarePair ? `${example} (${NOTATION_LABELS[notation].toLowerCase()}), ` : "";
-  return `${barePair}N28E 32SE, N028 32SE or 32 to 118`;
+  return `Such as ${barePair}N28E 32SE, N028 32SE or 32→118`;
 }
 
 interface AttitudeFieldsProps {

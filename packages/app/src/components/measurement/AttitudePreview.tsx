@@ -49,7 +49,7 @@ export function AttitudePreview({ values }: { values: MeasurementValues | null }
         </View>
       </Card>
       <Text variant="caption" color="onSurfaceVariant">
-        Typed values are taken as true north: no declination is added.
+        Typed values are true north: no declination is added.
       </Text>
     </Section>
   );

@@ -1,6 +1,6 @@
 import { SLIP_SENSE_LABELS, SLIP_SENSES, type SlipSense } from "@pendage/shared";
 import { useState, type ReactElement } from "react";
-import { Chip, FormSheet, OptionSheet, TextField, type Option } from "../ui";
+import { Chip, FormSheet, IconButton, OptionSheet, TextField, type Option } from "../ui";
 import type { DescriptionControlProps } from "./StructureTypeChips";
 
 const MAX_LABEL_LENGTH = 60;
@@ -47,8 +47,13 @@ function LabelSheet({ label, onChange, onClose }: LabelSheetProps): ReactElement
   );
 }
 
+interface DescriptionChipsProps extends DescriptionControlProps {
+  /** Reduces the empty label chip to its icon. */
+  isCompact?: boolean;
+}
+
 /** The free label, "Overturned" for bedding and the slip sense for a fault. The parent lays them out. */
-export function DescriptionChips(props: DescriptionControlProps): ReactElement {
+export function DescriptionChips(props: DescriptionChipsProps): ReactElement {
   const { description, onChange } = props;
   const { isOverturned, slipSense, label } = description;
   const [openSheet, setOpenSheet] = useState<"slipSense" | "label" | null>(null);
@@ -73,13 +78,22 @@ export function DescriptionChips(props: DescriptionControlProps): ReactElement {
           onPress={() => setOpenSheet("slipSense")}
         />
       )}
-      <Chip
-        label={label || "Label"}
-        accessibilityLabel={label ? `Label: ${label}` : undefined}
-        icon="pricetag-outline"
-        isSelected={label !== ""}
-        onPress={() => setOpenSheet("label")}
-      />
+      {props.isCompact && label === "" ? (
+        <IconButton
+          icon="pricetag-outline"
+          color="onSurfaceVariant"
+          accessibilityLabel="Label"
+          onPress={() => setOpenSheet("label")}
+        />
+      ) : (
+        <Chip
+          label={label || "Label"}
+          accessibilityLabel={label ? `Label: ${label}` : undefined}
+          icon="pricetag-outline"
+          isSelected={label !== ""}
+          onPress={() => setOpenSheet("label")}
+        />
+      )}
       {openSheet === "slipSense" && (
         <OptionSheet
           title="Slip sense"

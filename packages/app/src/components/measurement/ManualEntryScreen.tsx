@@ -1,6 +1,7 @@
 import {
   buildMeasurementValues,
   EMPTY_ATTITUDE_FIELDS,
+  formatAttitude,
   MANUAL_PROVENANCE,
   type Measurement,
   type Station,
@@ -11,8 +12,17 @@ import { createMeasurement } from "../../db/measurementRepository";
 import { findStation } from "../../db/stationRepository";
 import { useQuery } from "../../hooks/useQuery";
 import { useCompassPreferences } from "../../stores/compassPreferencesStore";
-import { Button, ChipGroup, LAYOUT, MissingRecordScreen, Screen, Section } from "../ui";
-import { SegmentedControl, type Option } from "../ui";
+import { useSettings } from "../../stores/settingsStore";
+import {
+  Button,
+  ChipGroup,
+  LAYOUT,
+  MissingRecordScreen,
+  Screen,
+  Section,
+  SegmentedControl,
+  type Option,
+} from "../ui";
 import { AttitudeFields } from "./AttitudeFields";
 import { AttitudePreview } from "./AttitudePreview";
 import { DescriptionChips } from "./DescriptionChips";
@@ -34,6 +44,7 @@ export function ManualEntryScreen({ stationId }: { stationId: string }): ReactEl
 
 function ManualEntryForm({ station }: { station: Station }): ReactElement {
   const series = useMeasurementSeries(station);
+  const notation = useSettings((settings) => settings.attitudeNotation);
   const compassMode = useCompassPreferences((preferences) => preferences.mode);
   const state = useAttitudeForm({
     ...EMPTY_ATTITUDE_FIELDS,
@@ -69,7 +80,12 @@ function ManualEntryForm({ station }: { station: Station }): ReactElement {
       footer={
         <View style={LAYOUT.fill}>
           <LastSavedRow series={series} />
-          <Button label="Save" onPress={saveMeasurement} />
+          {/* The label repeats how the values were read, because the keyboard can cover the preview. */}
+          <Button
+            label={values ? `Save ${formatAttitude(values, notation)}` : "Save"}
+            accessibilityLabel="Save"
+            onPress={saveMeasurement}
+          />
         </View>
       }
     >

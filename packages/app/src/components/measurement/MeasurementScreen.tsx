@@ -27,8 +27,18 @@ import { useQuery } from "../../hooks/useQuery";
 import { useWrite } from "../../hooks/useWrite";
 import { useServices } from "../../providers/ServicesContext";
 import { useSettings } from "../../stores/settingsStore";
-import { Button, ChipGroup, ConfirmSheet, IconButton, LAYOUT, MissingRecordScreen } from "../ui";
-import { navigateBack, Notice, Screen, Section } from "../ui";
+import {
+  Button,
+  ChipGroup,
+  ConfirmSheet,
+  IconButton,
+  LAYOUT,
+  MissingRecordScreen,
+  navigateBack,
+  Notice,
+  Screen,
+  Section,
+} from "../ui";
 import { AttitudeFields } from "./AttitudeFields";
 import { AttitudePreview } from "./AttitudePreview";
 import { DescriptionChips } from "./DescriptionChips";
