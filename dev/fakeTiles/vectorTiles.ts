@@ -1,7 +1,11 @@
-import { fromGeojsonVt } from "vt-pbf";
 import { type Landscape, ROAD_CLASSES } from "./landscape";
 import type { Rings, TilePoint } from "./sampleGrid";
 import { STRATA } from "./strata";
+
+// vt-pbf ships no types.
+const { fromGeojsonVt } = require("vt-pbf") as {
+  fromGeojsonVt(layers: object, options: { version: number; extent: number }): Uint8Array;
+};
 
 const EXTENT = 4096;
 const GEOMETRY_TYPES = { point: 1, line: 2, polygon: 3 };

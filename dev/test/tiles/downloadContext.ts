@@ -54,8 +54,8 @@ function createMemoryRepository(): TileAreaRepository {
   return {
     listTileAreas: () => areas,
     insertTileAreas: (newAreas) => void (areas = [...areas, ...newAreas]),
-    updateTileArea(areaId, changes) {
-      areas = areas.map((area) => (area.id === areaId ? { ...area, ...changes } : area));
+    updateTileAreas(changedAreas) {
+      areas = areas.map((area) => changedAreas.find(({ id }) => id === area.id) ?? area);
     },
     deleteTileAreaGroup: (groupId) => void (areas = areas.filter((it) => it.groupId !== groupId)),
   };

@@ -1,28 +1,29 @@
 import type { TileAreaRepository } from "@pendage/map";
 import { eq, sql } from "drizzle-orm";
-import type { Database } from "./database";
+import type { Notebook } from "./notebook";
 import { tileAreas } from "./schema/tileAreas";
 
-/**
- * Each method is one statement and bypasses `Notebook.write`: the downloader notifies its own
- * subscribers, and download progress must not refresh every notebook query.
- */
-export function createTileAreaRepository({ orm }: Database): TileAreaRepository {
+export function createTileAreaRepository(notebook: Notebook): TileAreaRepository {
   return {
     listTileAreas: () =>
-      orm
+      notebook.database.orm
         .select()
         .from(tileAreas)
         .orderBy(sql`rowid`)
         .all(),
     insertTileAreas(areas) {
-      orm.insert(tileAreas).values(areas).run();
+      notebook.write(({ orm }) => orm.insert(tileAreas).values(areas).run());
     },
-    updateTileArea(areaId, changes) {
-      orm.update(tileAreas).set(changes).where(eq(tileAreas.id, areaId)).run();
+    updateTileAreas(areas) {
+      notebook.write(({ orm }) => {
+        for (const area of areas)
+          orm.update(tileAreas).set(area).where(eq(tileAreas.id, area.id)).run();
+      });
     },
     deleteTileAreaGroup(groupId) {
-      orm.delete(tileAreas).where(eq(tileAreas.groupId, groupId)).run();
+      notebook.write(({ orm }) =>
+        orm.delete(tileAreas).where(eq(tileAreas.groupId, groupId)).run(),
+      );
     },
   };
 }

@@ -5,6 +5,7 @@ import type { Notebook } from "../db/notebook";
 import { createTileAreaRepository } from "../db/tileAreaRepository";
 import type { NetworkMonitor } from "./NetworkMonitor";
 import type { KeepAwake } from "./system";
+import { formatUserAgent } from "./userAgent";
 
 interface TileServiceDependencies {
   notebook: Notebook;
@@ -26,11 +27,11 @@ export function createTileServices(dependencies: TileServiceDependencies): TileS
     fileStore,
     fetch,
     isOnline: networkMonitor.isOnline,
-    userAgent: `Pendage/${appVersion}`,
+    userAgent: formatUserAgent(appVersion),
   });
   let releaseKeepAwake: (() => void) | null = null;
   const tileDownloader = createTileDownloader({
-    repository: createTileAreaRepository(notebook.database),
+    repository: createTileAreaRepository(notebook),
     fileStore,
     tileSource,
     networkMonitor,

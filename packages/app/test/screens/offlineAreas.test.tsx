@@ -175,7 +175,7 @@ describe("Offline areas", () => {
     await user.clear(screen.getByLabelText("Name"));
     await user.paste(screen.getByLabelText("Name"), "Crêt d'Or");
     await pressButton("Save");
-    const storedAreas = createTileAreaRepository(context.notebook.database).listTileAreas();
+    const storedAreas = createTileAreaRepository(context.notebook).listTileAreas();
     expect(new Set(storedAreas.map((area) => area.name))).toEqual(new Set(["Crêt d'Or"]));
   });
 
@@ -185,6 +185,16 @@ describe("Offline areas", () => {
     await pressButton("Delete Lons-le-Saunier");
     await pressButton("Delete");
     expect(screen.getByText("No maps saved yet")).toBeOnTheScreen();
+    expect(await context.fileStore.listDirectory("tiles")).toEqual([]);
+  });
+
+  test("the tiles of an area can be deleted while the storage is full", async () => {
+    jest.spyOn(console, "warn").mockImplementation(() => undefined);
+    const { context, pressButton } = await saveArea();
+    await openAreaList();
+    context.setStorageFull(true);
+    await pressButton("Delete Lons-le-Saunier");
+    await pressButton("Delete");
     expect(await context.fileStore.listDirectory("tiles")).toEqual([]);
   });
 

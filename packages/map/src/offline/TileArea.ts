@@ -46,7 +46,7 @@ export interface TileArea extends TileExtent {
 export interface TileAreaRepository {
   listTileAreas(): TileArea[];
   insertTileAreas(areas: TileArea[]): void;
-  updateTileArea(areaId: string, changes: Partial<TileArea>): void;
+  updateTileAreas(areas: TileArea[]): void;
   deleteTileAreaGroup(groupId: string): void;
 }
 

@@ -103,13 +103,13 @@ export function createTileDownloader(options: TileDownloaderOptions): TileDownlo
   async function reconcileWithDisk(): Promise<void> {
     await deleteOrphanLayers(fileStore, store.getAreas());
     for (const area of store.getAreas()) {
-      if (area.status !== "done" || (await hasSampleTiles(fileStore, area))) continue;
+      const isDone = area.status === "done";
+      if (isDone && (await hasSampleTiles(fileStore, area))) continue;
       const { storedTileCount, bytes } = await scanStoredTiles(fileStore, area);
       store.updateAreas(({ id }) => id === area.id, {
-        status: "partial",
-        stopReason: "missingTiles",
         storedTileCount,
         bytes,
+        ...(isDone && { status: "partial", stopReason: "missingTiles" }),
       });
     }
   }
@@ -119,10 +119,16 @@ export function createTileDownloader(options: TileDownloaderOptions): TileDownlo
     const runs = [...runsByHost.values()].filter((run) =>
       areas.some(({ id }) => id === run.areaId),
     );
-    store.deleteGroup(groupId);
+    try {
+      store.deleteGroup(groupId);
+    } catch (error) {
+      console.warn(`Deleting group ${groupId} failed; retrying after its tiles:`, error);
+    }
     runs.forEach((run) => run.controller.abort());
     await Promise.all(runs.map((run) => run.completion));
     for (const { layer } of areas) await deleteUnneededTiles(fileStore, layer, store.getAreas());
+    // On a full disk the database accepts the deletion only now that the tiles are gone.
+    store.deleteGroup(groupId);
   }
 
   function handleConnectionChange(): void {

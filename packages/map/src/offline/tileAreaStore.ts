@@ -1,25 +1,29 @@
 import type { TileArea, TileAreaRepository } from "./TileArea";
 
-/** Progress reaches subscribers and the database at most once per interval. */
+/** Progress reaches subscribers at most once per interval. */
 const PROGRESS_INTERVAL_MS = 250;
 
-/** The saved areas, held in memory and written through to the repository. */
+/**
+ * The saved areas, held in memory. Progress is not written to the repository until the next
+ * `updateAreas`: the tile files record it, and the next start recounts them.
+ */
 export interface TileAreaStore {
   /** Oldest first. The array is replaced on every published change. */
   getAreas(): readonly TileArea[];
   subscribe(listener: () => void): () => void;
   insertAreas(areas: TileArea[]): void;
+  /** Removes the group from memory even when the repository then throws. */
   deleteGroup(groupId: string): void;
-  /** Applies `changes` to the areas that match `predicate`, and publishes them at once. */
+  /** Applies `changes` to the areas that match `predicate`, then saves and publishes them. */
   updateAreas(predicate: (area: TileArea) => boolean, changes: Partial<TileArea>): void;
-  /** Publishes `changes` with the next progress update. */
-  queueProgress(areaId: string, changes: Partial<TileArea>): void;
+  /** Publishes `progress` with the next update. */
+  queueProgress(areaId: string, progress: Partial<TileArea>): void;
 }
 
 export function createTileAreaStore(repository: TileAreaRepository): TileAreaStore {
   let areas: readonly TileArea[] = repository.listTileAreas();
   let progressTimer: ReturnType<typeof setTimeout> | undefined;
-  const pendingChanges = new Map<string, Partial<TileArea>>();
+  const pendingProgress = new Map<string, Partial<TileArea>>();
   const listeners = new Set<() => void>();
 
   function setAreas(nextAreas: TileArea[]): void {
@@ -27,27 +31,13 @@ export function createTileAreaStore(repository: TileAreaRepository): TileAreaSto
     listeners.forEach((listener) => listener());
   }
 
-  function addPendingChanges(areaId: string, changes: Partial<TileArea>): void {
-    pendingChanges.set(areaId, { ...pendingChanges.get(areaId), ...changes });
-  }
-
-  function publishChanges(): void {
+  /** Returns the areas with their queued progress applied, and empties the queue. */
+  function takeProgress(): TileArea[] {
+    const nextAreas = areas.map((area) => ({ ...area, ...pendingProgress.get(area.id) }));
     clearTimeout(progressTimer);
     progressTimer = undefined;
-    if (pendingChanges.size === 0) return;
-    try {
-      for (const [areaId, changes] of pendingChanges) {
-        if (Object.keys(changes).length > 0) repository.updateTileArea(areaId, changes);
-      }
-    } catch (error) {
-      // A full disk must still show in the list. The next run recounts the tiles from the files.
-      console.warn("Saving the state of a tile area failed:", error);
-    }
-    const nextAreas = areas.map((area) =>
-      pendingChanges.has(area.id) ? { ...area, ...pendingChanges.get(area.id) } : area,
-    );
-    pendingChanges.clear();
-    setAreas(nextAreas);
+    pendingProgress.clear();
+    return nextAreas;
   }
 
   return {
@@ -61,17 +51,26 @@ export function createTileAreaStore(repository: TileAreaRepository): TileAreaSto
       setAreas([...areas, ...newAreas]);
     },
     deleteGroup(groupId) {
-      repository.deleteTileAreaGroup(groupId);
       setAreas(areas.filter((area) => area.groupId !== groupId));
+      repository.deleteTileAreaGroup(groupId);
     },
     updateAreas(predicate, changes) {
-      const matchingAreas = areas.filter(predicate);
-      matchingAreas.forEach((area) => addPendingChanges(area.id, changes));
-      if (matchingAreas.length > 0) publishChanges();
+      const areaIds = areas.filter(predicate).map((area) => area.id);
+      if (areaIds.length === 0) return;
+      const nextAreas = takeProgress().map((area) =>
+        areaIds.includes(area.id) ? { ...area, ...changes } : area,
+      );
+      try {
+        repository.updateTileAreas(nextAreas.filter((area) => areaIds.includes(area.id)));
+      } catch (error) {
+        // The database fails on a full disk, and that state must still reach the list.
+        console.warn(`Saving tile areas ${areaIds.join(", ")} failed:`, error);
+      }
+      setAreas(nextAreas);
     },
-    queueProgress(areaId, changes) {
-      addPendingChanges(areaId, changes);
-      progressTimer ??= setTimeout(publishChanges, PROGRESS_INTERVAL_MS);
+    queueProgress(areaId, progress) {
+      pendingProgress.set(areaId, progress);
+      progressTimer ??= setTimeout(() => setAreas(takeProgress()), PROGRESS_INTERVAL_MS);
     },
   };
 }

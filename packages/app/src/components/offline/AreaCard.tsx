@@ -47,7 +47,7 @@ export function AreaCard({ group, onRename, onDelete }: AreaCardProps): ReactEle
             <Text variant="strong" numberOfLines={2} style={LAYOUT.shrink}>
               {group.name}
             </Text>
-            <Icon name="pencil-outline" size={14} color="onSurfaceVariant" />
+            <Icon name="create-outline" size={16} color="onSurfaceVariant" />
           </View>
           <Text variant="caption" color="onSurfaceVariant">
             {summary}

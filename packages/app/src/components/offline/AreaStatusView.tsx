@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACE.md,
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
     minHeight: 28,
   },
   // The negative margin keeps full-height touch targets without making the row taller.

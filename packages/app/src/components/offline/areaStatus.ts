@@ -17,7 +17,7 @@ const STOP_MESSAGES: Record<StopReason, string | null> = {
   offline: null,
   missingTiles: "some tiles are no longer on this phone",
   storageError: "the tiles could not be saved. Free some space on the phone",
-  byteLimit: "its publisher’s size limit was reached. Save a smaller area",
+  byteLimit: "the publisher’s size limit was reached. Save a smaller area",
   unreachable: "the server did not answer",
   invalidContent: "a web page came instead of the map. If this Wi-Fi has a login page, sign in",
   refused: "the server refused the request",
@@ -43,7 +43,7 @@ function isOutdated(area: TileArea, catalog: LayerCatalog): boolean {
 
 function describeProblem(area: TileArea, catalog: LayerCatalog): string | null {
   if (isOutdated(area, catalog))
-    return "its address was changed or removed, so these tiles are not shown";
+    return "the layer’s address was changed or removed, so these tiles are not shown";
   if (area.status === "done") return area.bytes === 0 ? "the server has no map here" : null;
   if (area.status === "downloading" && area.retryAtMs !== null) {
     return `the server asked for a break. Continues at ${format(area.retryAtMs, "HH:mm")}`;
@@ -51,11 +51,13 @@ function describeProblem(area: TileArea, catalog: LayerCatalog): string | null {
   return area.stopReason && STOP_MESSAGES[area.stopReason];
 }
 
-/** Returns one sentence per distinct problem, naming the layers that have it. */
+/** Returns one sentence per distinct problem, naming its layers unless all have it. */
 function listProblems(group: AreaGroup, catalog: LayerCatalog): string[] {
   const problems = new Set(group.areas.flatMap((area) => describeProblem(area, catalog) ?? []));
   return [...problems].map((problem) => {
     const areas = group.areas.filter((area) => describeProblem(area, catalog) === problem);
+    if (areas.length === group.areas.length)
+      return `${problem.charAt(0).toUpperCase()}${problem.slice(1)}.`;
     return `${listLayerNames({ ...group, areas }, catalog).join(", ")}: ${problem}.`;
   });
 }
