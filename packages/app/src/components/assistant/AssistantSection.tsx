@@ -11,19 +11,24 @@ const KIND_ICONS: Record<AssistantKind, IconName> = {
   history: "hourglass-outline",
 };
 
-export function AssistantSection({ stationId }: { stationId: string }): ReactElement {
+export function AssistantSection({ stationId }: { stationId: string }): ReactElement | null {
   const { status, profile } = useAssistantProfile();
   const isOnline = useIsOnline();
-  return (
-    <Section title="Cloud assistant" note={profile?.host}>
-      {status !== "loading" && !profile && (
+  if (status === "loading") return null;
+  if (!profile) {
+    return (
+      <Section title="Cloud assistant">
         <Notice
           icon="key-outline"
           message="Optional. Off until you save your own API key."
           action={{ label: "Set up", onPress: () => router.push("/settings/assistant") }}
         />
-      )}
-      {profile && !isOnline && (
+      </Section>
+    );
+  }
+  return (
+    <Section title="Cloud assistant" note={profile.host}>
+      {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message="Needs connection" />
       )}
       <ListCard>
@@ -32,7 +37,7 @@ export function AssistantSection({ stationId }: { stationId: string }): ReactEle
             key={kind}
             icon={KIND_ICONS[kind]}
             title={ASSISTANT_KIND_LABELS[kind]}
-            isDisabled={!profile || !isOnline}
+            isDisabled={!isOnline}
             onPress={() => router.push(`/station/${stationId}/assistant?kind=${kind}`)}
           />
         ))}
