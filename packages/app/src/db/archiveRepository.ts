@@ -5,7 +5,7 @@ import {
   type NotebookRecords,
   type StationChildren,
 } from "@pendage/shared";
-import { eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, inArray, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database } from "./database";
 import { checklistItems } from "./schema/checklistItems";
@@ -23,7 +23,9 @@ export interface CollectionChanges {
 
 export type NotebookChanges = Record<CollectionName, CollectionChanges>;
 
-const TABLES: Record<CollectionName, SQLiteTable & { id: SQLiteColumn }> = {
+type IdentifiedTable = SQLiteTable & { id: SQLiteColumn };
+
+const TABLES: Record<CollectionName, IdentifiedTable> = {
   projects,
   stations,
   measurements,
@@ -35,14 +37,14 @@ const TABLES: Record<CollectionName, SQLiteTable & { id: SQLiteColumn }> = {
 };
 
 /** With 20 columns, this stays far below SQLite's 32,766 parameters per statement. */
-const ROWS_PER_STATEMENT = 200;
+const BATCH_SIZE = 100;
 
 /** Breaks ties between equal timestamps, so that a restore keeps the order of every list. */
 const INSERTION_ORDER = sql`rowid`;
 
 function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
   );
 }
 
@@ -113,15 +115,54 @@ export function* readStationChildren(
   }
 }
 
-function selectExcludedColumns(table: SQLiteTable): Record<string, SQL> {
-  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key !== "id");
-  return Object.fromEntries(
-    columns.map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+type Row = Record<string, unknown>;
+
+/** Builds an upsert of `rowCount` rows, and returns a function that runs it. */
+function prepareUpsert(
+  { orm }: Database,
+  table: IdentifiedTable,
+  rowCount: number,
+): (rows: Row[]) => void {
+  const columns = Object.entries(getTableColumns(table));
+  // A bare placeholder would be encoded by its column, which turns a null boolean into 0.
+  const placeholderRows = Array.from({ length: rowCount }, (_, index) =>
+    Object.fromEntries(columns.map(([key]) => [key, sql`${sql.placeholder(key + index)}`])),
   );
+  const set = Object.fromEntries(
+    columns
+      .filter(([key]) => key !== "id")
+      .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+  );
+  const statement = orm
+    .insert(table)
+    .values(placeholderRows)
+    .onConflictDoUpdate({ target: table.id, set })
+    .prepare();
+
+  return (rows) => {
+    const parameters: Row = {};
+    rows.forEach((row, index) => {
+      for (const [key, column] of columns) {
+        parameters[key + index] = row[key] === null ? null : column.mapToDriverValue(row[key]);
+      }
+    });
+    statement.run(parameters);
+  };
+}
+
+/** Full batches share one statement, because Drizzle builds SQL more slowly than SQLite runs it. */
+function upsertRows(database: Database, table: IdentifiedTable, rows: readonly Row[]): void {
+  let runUpsert: ((batch: Row[]) => void) | undefined;
+  for (const batch of splitIntoBatches(rows)) {
+    if (!runUpsert || batch.length < BATCH_SIZE)
+      runUpsert = prepareUpsert(database, table, batch.length);
+    runUpsert(batch);
+  }
 }
 
 /** Applies `changes`. Call it inside `Notebook.write`, whose COMMIT checks the foreign keys. */
-export function applyNotebookChanges({ orm }: Database, changes: NotebookChanges): void {
+export function applyNotebookChanges(database: Database, changes: NotebookChanges): void {
+  const { orm } = database;
   // A line can precede the plane that it references. SQLite resets this at the end of the transaction.
   orm.run(sql`PRAGMA defer_foreign_keys = ON`);
 
@@ -138,10 +179,6 @@ export function applyNotebookChanges({ orm }: Database, changes: NotebookChanges
   }
 
   for (const name of COLLECTION_NAMES) {
-    const table = TABLES[name];
-    const set = selectExcludedColumns(table);
-    for (const rows of splitIntoBatches(changes[name].upsertedRecords)) {
-      orm.insert(table).values(rows).onConflictDoUpdate({ target: table.id, set }).run();
-    }
+    upsertRows(database, TABLES[name], changes[name].upsertedRecords);
   }
 }

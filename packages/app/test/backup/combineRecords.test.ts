@@ -132,6 +132,7 @@ describe("Replace", () => {
     expect(computeReplaceImpact(local, buildArchive({}))).toEqual({
       overwrittenNames: ["Jura mapping camp"],
       overwritesChecklist: false,
+      overwritesSettings: false,
       lostStationCount: 1,
       // The station's name and its new measurement.
       lostEditCount: 2,

@@ -38,7 +38,7 @@ export function BackupSettingsSection(): ReactElement {
         <ListRow
           icon="folder-open-outline"
           title="Restore from ZIP"
-          subtitle="Merge a backup into this phone, or go back to it"
+          subtitle="From this phone or another one"
           onPress={() => router.push("/restore")}
         />
       </ListCard>

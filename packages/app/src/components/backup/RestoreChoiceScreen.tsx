@@ -61,7 +61,7 @@ export function RestoreChoiceScreen(props: RestoreChoiceScreenProps): ReactEleme
           <ListRow
             icon="git-merge-outline"
             title="Merge"
-            subtitle="Adds what this phone lacks. Where both have a record, the later edit is kept."
+            subtitle="Adds what this phone lacks, and keeps the later of two edits."
             isSelected={mode === "merge"}
             onPress={() => setMode("merge")}
           />

@@ -10,7 +10,7 @@ function formatNameList(names: readonly string[]): string {
   return items.join(", ") + (hiddenCount > 0 ? ` and ${hiddenCount} more` : "");
 }
 
-/** Returns null when Replace overwrites nothing on this phone. */
+/** Returns null when Replace overwrites no record on this phone. */
 export function describeReplaceImpact(impact: ReplaceImpact): string | null {
   const { overwrittenNames, lostStationCount, lostEditCount } = impact;
   const targets = [
@@ -18,6 +18,7 @@ export function describeReplaceImpact(impact: ReplaceImpact): string | null {
     ...(impact.overwritesChecklist ? ["the gear checklist"] : []),
   ];
   if (targets.length === 0) return null;
+  if (impact.overwritesSettings) targets.push("the display settings");
 
   const losses = [
     ...(lostStationCount > 0 ? [formatCount(lostStationCount, "station")] : []),

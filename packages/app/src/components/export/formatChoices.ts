@@ -14,19 +14,19 @@ interface FormatDescription {
 export const FORMAT_DESCRIPTIONS: Record<ExportFormat, FormatDescription> = {
   csv: {
     label: "CSV",
-    purpose: "One row per measurement, for a spreadsheet",
+    purpose: "Measurements for a spreadsheet",
     icon: "grid-outline",
   },
   geojson: {
     label: "GeoJSON",
-    purpose: "Points with all fields, for QGIS or ArcGIS",
+    purpose: "Points for QGIS or ArcGIS",
     icon: "layers-outline",
   },
   gpx: { label: "GPX", purpose: "Waypoints for a GPS or a hiking app", icon: "navigate-outline" },
   kml: { label: "KML", purpose: "Placemarks for Google Earth", icon: "earth-outline" },
   pdf: {
     label: "PDF",
-    purpose: "One sheet per station, to print or hand in",
+    purpose: "Station sheets to print or hand in",
     icon: "document-text-outline",
   },
   zip: {

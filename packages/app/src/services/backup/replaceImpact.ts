@@ -1,8 +1,4 @@
-import {
-  STATION_CHILD_COLLECTIONS,
-  filterStationRecords,
-  type NotebookRecords,
-} from "@pendage/shared";
+import { COLLECTION_NAMES, filterStationRecords, type NotebookRecords } from "@pendage/shared";
 import type { ArchiveContent } from "./archiveFormat";
 import { createReplacedStationPredicate, indexById } from "./combineRecords";
 
@@ -11,6 +7,7 @@ export interface ReplaceImpact {
   /** Project names, or station codes when the archive is a selection. */
   overwrittenNames: string[];
   overwritesChecklist: boolean;
+  overwritesSettings: boolean;
   /** Stations of the overwritten projects that are not in the archive. */
   lostStationCount: number;
   /** Other records that are newer than their archived version, or have none. */
@@ -38,7 +35,6 @@ export function computeReplaceImpact(
     checklistItems: scope === "notebook" ? local.checklistItems : [],
   };
   const replacedStations = local.stations.filter(createReplacedStationPredicate(archive));
-  const editedCollections = ["projects", "stations", ...STATION_CHILD_COLLECTIONS] as const;
 
   return {
     overwrittenNames:
@@ -46,8 +42,9 @@ export function computeReplaceImpact(
         ? overwritten.stations.map((station) => station.code)
         : overwritten.projects.map((project) => project.name),
     overwritesChecklist: overwritten.checklistItems.length > 0,
+    overwritesSettings: archive.settings !== null,
     lostStationCount: replacedStations.length - overwritten.stations.length,
-    lostEditCount: editedCollections.reduce(
+    lostEditCount: COLLECTION_NAMES.reduce(
       (sum, name) => sum + countNewerRecords(overwritten[name], records[name]),
       0,
     ),

@@ -1,5 +1,6 @@
 import { formatInteger, type FileReader } from "@pendage/shared";
 import {
+  configure,
   ERR_ENCRYPTED,
   ERR_UNSUPPORTED_COMPRESSION,
   Reader,
@@ -9,6 +10,10 @@ import {
 import type { ChunkWriter } from "../export/exportFiles";
 import { RefusalError } from "../export/RefusalError";
 import { ARCHIVE_LIMITS } from "./archiveFormat";
+import { InflateStream } from "./InflateStream";
+
+// Set on every platform, so that tests and the preview decode as the phone does.
+configure({ useWebWorkers: false, DecompressionStream: InflateStream });
 
 export interface ZipEntry {
   /** The path inside the ZIP, with "/" as the separator. */
@@ -78,7 +83,6 @@ export async function listZipEntries(
   fileName: string,
 ): Promise<ZipEntry[]> {
   const zipReader = new ZipReader(new RandomAccessReader(fileReader), {
-    useWebWorkers: false,
     checkSignature: true,
   });
   const entries: ZipEntry[] = [];

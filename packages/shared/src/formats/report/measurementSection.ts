@@ -39,31 +39,36 @@ function renderRow(
 <td class="muted">${index + 1}</td>
 <td>${renderMarker(structureType)}${STRUCTURE_STYLES[structureType].label}</td>
 <td class="attitude">${formatAttitude(measurement, settings.attitudeNotation)}</td>
-<td class="muted">${source === "manual" ? "Typed" : formatDeclination(declinationApplied)}</td>
+<td class="muted">${source === "manual" ? "Typed" : `Phone, ${formatDeclination(declinationApplied)}`}</td>
 <td class="remarks">${escapeXml(remarks.join(", "))}</td>
 </tr>`;
 }
 
-/** Renders the measurement table beside a stereonet. Returns "" when there are no measurements. */
-export function renderMeasurements(measurements: Measurement[], settings: TextSettings): string {
-  if (measurements.length === 0) return "";
-  const netType = settings.defaultNetType;
+export function renderNet(measurements: Measurement[], netType: NetType): string {
   const net = renderStereonetSvg({
     attitudes: measurements,
     netType,
     size: NET_SIZE,
     showsGreatCircles: true,
   });
-  const headings = ["No.", "Structure", "Attitude", "Declination", "Remarks"];
+  const caption = `${NET_CAPTIONS[netType]}, n&nbsp;=&nbsp;${measurements.length}`;
+  return `<figure class="net">${net}<figcaption class="label">${caption}</figcaption></figure>`;
+}
+
+/** Returns "" when there are no measurements. */
+export function renderMeasurementTable(
+  measurements: Measurement[],
+  settings: TextSettings,
+): string {
+  if (measurements.length === 0) return "";
+  const headings = ["No.", "Structure", "Attitude", "Source", "Remarks"];
   const rows = measurements.map((measurement, index) =>
     renderRow(measurement, index, measurements, settings),
   );
-  return `<figure class="net">${net}
-<figcaption class="label">${NET_CAPTIONS[netType]}, n&nbsp;=&nbsp;${measurements.length}</figcaption>
-</figure>
-<table class="measurements">
+  const notationNote = formatNotationNote(measurements, settings.attitudeNotation);
+  return `<table class="measurements">
 <thead><tr>${headings.map((heading) => `<th class="label">${heading}</th>`).join("")}</tr></thead>
 <tbody>${rows.join("")}</tbody>
 </table>
-<p class="label">${formatNotationNote(measurements, settings.attitudeNotation)}. True north.</p>`;
+<p class="label">${notationNote}. Azimuths are from true north; any declination shown is included.</p>`;
 }

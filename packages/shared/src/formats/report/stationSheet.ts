@@ -12,7 +12,7 @@ import type { Photo, Station } from "../../schemas";
 import { listRockFields, type DescriptionField } from "../description";
 import type { TextSettings } from "../exportDocument";
 import type { StationAggregate } from "../records";
-import { renderMeasurements } from "./measurementSection";
+import { renderMeasurementTable, renderNet } from "./measurementSection";
 import { REPORT_CSS } from "./reportStyle";
 
 export interface SheetPhoto {
@@ -80,7 +80,8 @@ function renderPhotos(photos: readonly SheetPhoto[]): string {
     const image = imageUri
       ? renderAnnotatedPhotoSvg(imageUri, photo, shapes)
       : '<p class="muted">Photo file missing</p>';
-    const caption = `<b>${index + 1}.</b> ${escapeXml(photo.caption)}`;
+    const description = escapeXml(photo.caption) || format(photo.takenAt, "d MMM yyyy, HH:mm");
+    const caption = `<b>${index + 1}.</b> ${description}`;
     return `<figure><div class="frame">${image}</div><figcaption>${caption}</figcaption></figure>`;
   });
   return `<div class="photos">${figures.join("")}</div>`;
@@ -100,17 +101,23 @@ export function renderStationSheet({
   const { station, measurements, samples } = aggregate;
   const sampleFields = samples.map(({ code, description }) => ({ label: code, text: description }));
   const notes = station.notes && `<p class="text">${escapeXml(station.notes)}</p>`;
+  const net = measurements.length > 0 ? renderNet(measurements, settings.defaultNetType) : "";
   // A table's header group is what a print engine repeats on each continuation page.
   return `<table class="sheet">
 <thead><tr><td>${renderHeader(projectName, station)}</td></tr></thead>
 <tbody><tr><td>
 ${renderPosition(station, settings)}
 ${renderAge(station)}
+${net}
+<div class="${net && "beside-net"}">
 ${renderSection("Description", renderFields(listRockFields(aggregate)))}
-${renderSection("Measurements", renderMeasurements(measurements, settings))}
+${renderSection("Measurements", renderMeasurementTable(measurements, settings))}
 ${renderSection("Samples", renderFields(sampleFields))}
+</div>
+<div class="below-net">
 ${renderSection("Photos and sketches", renderPhotos(photos))}
 ${renderSection("Notes", notes)}
+</div>
 </td></tr></tbody>
 </table>`;
 }
