@@ -20,7 +20,14 @@ export default defineConfig<PreviewOptions>({
     locale: "en-GB",
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"],
+      // SwiftShader gives the map WebGL without a GPU. Everything else is faster drawn without it.
+      args: [
+        "--use-angle=swiftshader",
+        "--enable-unsafe-swiftshader",
+        "--disable-gpu-compositing",
+        "--disable-gpu-rasterization",
+        "--disable-accelerated-2d-canvas",
+      ],
     },
   },
   webServer: runningPreviewUrl

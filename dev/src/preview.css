@@ -15,6 +15,10 @@
   border-radius: 32px;
   box-shadow: 0 12px 40px #0f172a33;
 }
+/* A multiline TextInput grows with its text on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
 .panel {
   box-sizing: border-box;
   width: 340px;

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { CameraControls } from "./CameraControls";
 import { CompassControls } from "./CompassControls";
 import { MapControls } from "./MapControls";
 import { NotebookControls } from "./NotebookControls";
@@ -14,6 +15,7 @@ export function Panel(): ReactElement {
       <CompassControls />
       <PhoneControls />
       <MapControls />
+      <CameraControls />
       <RecognitionControls />
     </>
   );

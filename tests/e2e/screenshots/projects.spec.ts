@@ -30,6 +30,9 @@ test("projects", async ({ page, preview }) => {
   await page.getByRole("button", { name: /^ST-014/ }).click();
   await expect(page.getByText(/Lons-le-Saunier/)).toBeVisible();
   await preview.capture("station");
+  await page.getByRole("button", { name: "Rename station" }).click();
+  await preview.capture("station-details");
+  await page.getByRole("button", { name: "Done" }).click();
   await page.getByRole("button", { name: "Edit position" }).click();
   await page.getByRole("radio", { name: "Deg, min, sec" }).click();
   await preview.capture("position-form");
@@ -72,4 +75,22 @@ test("first station and settings", async ({ page, preview }) => {
   await preview.control((panel) => panel.getByLabel("Location switched on").uncheck());
   await expect(page.getByText(/Location is off/)).toBeVisible();
   await preview.capture("position-off");
+});
+
+test("missing records and an unreadable database", async ({ page, preview }) => {
+  await preview.open("/station/deleted");
+  await preview.capture("station-missing");
+  await page.evaluate(() => {
+    const request = indexedDB.open("keyval-store");
+    return new Promise((resolve) => {
+      request.onsuccess = () => {
+        const transaction = request.result.transaction("keyval", "readwrite");
+        transaction.objectStore("keyval").put(new Uint8Array(4096).fill(7), "notebook.db");
+        transaction.oncomplete = resolve;
+      };
+    });
+  });
+  await preview.open();
+  await expect(page.getByText("The notebook would not open")).toBeVisible();
+  await preview.capture("database-unreadable");
 });

@@ -168,7 +168,9 @@ describe("saving", () => {
     const { context, user, readStation } = await renderStoredStation();
     context.setStorageFull(true);
     await user.paste(screen.getByLabelText("Notes"), "Ripple marks");
+    await user.press(getButton("Rename station"));
     await user.paste(screen.getByLabelText("Name"), "Quarry");
+    await user.press(getButton("Done"));
     context.setStorageFull(false);
     await user.press(getButton("Save"));
     expect(readStation()).toMatchObject({ notes: "Ripple marks", name: "Quarry" });
@@ -189,13 +191,15 @@ describe("saving", () => {
   test("a code that another station uses is refused", async () => {
     const { context, project, user, readStation } = await renderStoredStation();
     act(() => void context.createStation(project.id));
+    await user.press(getButton("Code, name and date"));
     await user.paste(screen.getByLabelText("Code"), "ST-002");
     expect(screen.getByText("ST-002 is already in use")).toBeOnTheScreen();
     expect(readStation().code).toBe("ST-001");
   });
 
   test("a new date is stored", async () => {
-    const { readStation } = await renderStoredStation();
+    const { user, readStation } = await renderStoredStation();
+    await user.press(getButton("Rename station"));
     fireEvent(screen.getByTestId("date-time-input"), "change", new Date("2026-07-14T09:30:00Z"));
     expect(readStation().observedAt).toBe("2026-07-14T09:30:00.000Z");
   });

@@ -47,13 +47,11 @@ export function StationRow({ station }: { station: StationSummary }): ReactEleme
   const notation = useSettings((settings) => settings.attitudeNotation);
   const { primaryAttitude, accuracyM } = station;
   const attitudeText = primaryAttitude && formatAttitude(primaryAttitude, notation);
-  const description =
-    [formatLithology(station), getChronoUnit(station.chronoUnitId)?.name]
-      .filter(Boolean)
-      .join(" · ") || station.notesExcerpt.trim();
+  const rockText = formatLithology(station) || station.notesExcerpt.replace(/\s+/g, " ").trim();
+  const ageName = getChronoUnit(station.chronoUnitId)?.name;
   const spokenParts = [
     formatStationTitle(station),
-    description,
+    [rockText, ageName].filter(Boolean).join(" · "),
     attitudeText,
     formatCount(station.measurementCount, "measurement"),
     formatCount(station.photoCount, "photo"),
@@ -71,11 +69,14 @@ export function StationRow({ station }: { station: StationSummary }): ReactEleme
             <Text weight="bold">{station.code}</Text>
             {station.name ? ` ${station.name}` : ""}
           </Text>
-          {description ? (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-              {description}
+          <View style={styles.description}>
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.rock}>
+              {rockText}
             </Text>
-          ) : null}
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.age}>
+              {rockText && ageName ? `\u00a0· ${ageName}` : ageName}
+            </Text>
+          </View>
           <View style={styles.details}>
             <CountLabel icon="compass-outline" count={station.measurementCount} />
             <CountLabel icon="image-outline" count={station.photoCount} />
@@ -99,6 +100,9 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   tile: { width: 48, height: 48, borderRadius: 10, alignItems: "center", justifyContent: "center" },
   text: { flex: 1, gap: 1 },
+  description: { flexDirection: "row" },
+  rock: { flexShrink: 1 },
+  age: { maxWidth: "60%" },
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.md },
   count: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 });

@@ -1,16 +1,17 @@
 import { formatDayAndTime, formatStationTitle } from "@pendage/shared";
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useStationFields } from "../../hooks/useStationFields";
 import { AssistantSection } from "../assistant/AssistantSection";
 import { MeasurementsSection } from "../measurement/MeasurementsSection";
 import { ObservationSections } from "../observation/ObservationSections";
 import { PhotosSection } from "../photo/PhotosSection";
 import { PositionSection } from "../position/PositionSection";
-import { MissingRecordScreen, Screen } from "../ui";
+import { ListCard, ListRow, MissingRecordScreen, Screen } from "../ui";
+import { DeleteStationButton } from "./DeleteStationButton";
 import { NotesSection, type NotesHandle } from "./NotesSection";
 import { SaveStatusBadge } from "./SaveStatusBadge";
 import { StationActionBar } from "./StationActionBar";
-import { StationDetailsSection } from "./StationDetailsSection";
+import { StationDetailsSheet } from "./StationDetailsSheet";
 import { useEmptyStationCleanup } from "./useEmptyStationCleanup";
 
 interface StationScreenProps {
@@ -22,6 +23,7 @@ interface StationScreenProps {
 export function StationScreen({ stationId, isNew }: StationScreenProps): ReactElement {
   const station = useStationFields(stationId, ["projectId", "code", "name", "observedAt"]);
   const notesRef = useRef<NotesHandle>(null);
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
   const cancelCleanup = useEmptyStationCleanup(stationId, isNew);
   if (!station) return <MissingRecordScreen noun="station" />;
 
@@ -29,6 +31,7 @@ export function StationScreen({ stationId, isNew }: StationScreenProps): ReactEl
     <Screen
       title={formatStationTitle(station)}
       subtitle={formatDayAndTime(new Date(station.observedAt), new Date())}
+      titleAction={{ label: "Rename station", onPress: () => setIsEditingDetails(true) }}
       actions={<SaveStatusBadge stationId={stationId} />}
       footer={
         <StationActionBar
@@ -44,7 +47,21 @@ export function StationScreen({ stationId, isNew }: StationScreenProps): ReactEl
       <PhotosSection stationId={stationId} />
       <NotesSection ref={notesRef} stationId={stationId} />
       <AssistantSection stationId={stationId} />
-      <StationDetailsSection stationId={stationId} {...station} />
+      <ListCard>
+        <ListRow
+          icon="create-outline"
+          title="Code, name and date"
+          onPress={() => setIsEditingDetails(true)}
+        />
+      </ListCard>
+      <DeleteStationButton stationId={stationId} code={station.code} />
+      {isEditingDetails && (
+        <StationDetailsSheet
+          stationId={stationId}
+          {...station}
+          onClose={() => setIsEditingDetails(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,23 +5,26 @@ import { findStationIdByCode, updateStation } from "../../db/stationRepository";
 import { useWrite } from "../../hooks/useWrite";
 import { useServices } from "../../providers/ServicesContext";
 import { saveStationText } from "../../services/saveStationText";
-import { LAYOUT, Section, Text, TextField } from "../ui";
-import { DeleteStationButton } from "./DeleteStationButton";
+import { useUnsavedTextStore } from "../../stores/unsavedTextStore";
+import { SPACE } from "../../theme";
+import { Button, LAYOUT, Sheet, Text, TextField } from "../ui";
 
-interface StationDetailsSectionProps extends Pick<
+interface StationDetailsSheetProps extends Pick<
   Station,
   "projectId" | "code" | "name" | "observedAt"
 > {
   stationId: string;
+  onClose: () => void;
 }
 
 /** The station's code, name and time. A valid value is written as it is typed. */
-export function StationDetailsSection(props: StationDetailsSectionProps): ReactElement {
+export function StationDetailsSheet(props: StationDetailsSheetProps): ReactElement {
   const { stationId, projectId } = props;
   const { notebook, DateTimeInput } = useServices();
   const write = useWrite();
-  const [codeText, setCodeText] = useState(props.code);
-  const [nameText, setNameText] = useState(props.name ?? "");
+  const unsavedText = useUnsavedTextStore((state) => state[stationId]);
+  const [codeText, setCodeText] = useState(unsavedText?.code ?? props.code);
+  const [nameText, setNameText] = useState(unsavedText?.name ?? props.name ?? "");
   const [codeError, setCodeError] = useState<string>();
 
   function changeDate(date: Date): void {
@@ -45,32 +48,28 @@ export function StationDetailsSection(props: StationDetailsSectionProps): ReactE
   }
 
   return (
-    <Section title="Station">
-      <View style={LAYOUT.columns}>
-        <TextField
-          label="Code"
-          value={codeText}
-          error={codeError}
-          onChangeText={changeCode}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          containerStyle={styles.code}
-        />
-        <TextField
-          label="Name"
-          placeholder="Optional"
-          value={nameText}
-          onChangeText={changeName}
-          containerStyle={styles.name}
-        />
+    <Sheet
+      title="Station"
+      onClose={props.onClose}
+      footer={<Button label="Done" onPress={props.onClose} style={LAYOUT.fill} />}
+    >
+      <TextField
+        label="Code"
+        value={codeText}
+        error={codeError}
+        onChangeText={changeCode}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField label="Name" placeholder="Optional" value={nameText} onChangeText={changeName} />
+      <View style={styles.date}>
+        <Text variant="caption" color="onSurfaceVariant">
+          Date and time
+        </Text>
+        <DateTimeInput value={new Date(props.observedAt)} onChange={changeDate} />
       </View>
-      <Text variant="caption" color="onSurfaceVariant">
-        Date and time
-      </Text>
-      <DateTimeInput value={new Date(props.observedAt)} onChange={changeDate} />
-      <DeleteStationButton stationId={stationId} code={props.code} />
-    </Section>
+    </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ code: { flex: 2 }, name: { flex: 3 } });
+const styles = StyleSheet.create({ date: { gap: SPACE.xs } });
