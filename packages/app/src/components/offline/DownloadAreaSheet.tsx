@@ -2,7 +2,7 @@ import { getDownloadBounds, type MapLayer, type MapViewport } from "@pendage/map
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAreaGroups } from "../../hooks/useTileAreas";
-import { LIGHT_PALETTE, RADIUS, SPACE } from "../../theme";
+import { RADIUS, SPACE, useAppTheme } from "../../theme";
 import { DownloadPlanSheet } from "./DownloadPlanSheet";
 import { DownloadProgressSheet } from "./DownloadProgressSheet";
 
@@ -22,6 +22,7 @@ export function DownloadAreaSheet({
   viewport,
   onClose,
 }: DownloadAreaSheetProps): ReactElement {
+  const { colors } = useAppTheme();
   const [groupId, setGroupId] = useState<string | null>(null);
   const group = useAreaGroups().find(({ id }) => id === groupId);
   const bounds = useMemo(() => getDownloadBounds(viewport), [viewport]);
@@ -29,7 +30,7 @@ export function DownloadAreaSheet({
   if (group) return <DownloadProgressSheet group={group} onClose={onClose} />;
   return (
     <>
-      <View pointerEvents="none" style={styles.frame} />
+      <View pointerEvents="none" style={[styles.frame, { borderColor: colors.primary }]} />
       <DownloadPlanSheet layers={layers} bounds={bounds} onStart={setGroupId} onClose={onClose} />
     </>
   );
@@ -41,7 +42,5 @@ const styles = StyleSheet.create({
     inset: SPACE.sm,
     borderWidth: 3,
     borderRadius: RADIUS.card,
-    // Map colours are light in both themes.
-    borderColor: LIGHT_PALETTE.primary,
   },
 });

@@ -56,9 +56,10 @@ function listProblems(group: AreaGroup, catalog: LayerCatalog): string[] {
   const problems = new Set(group.areas.flatMap((area) => describeProblem(area, catalog) ?? []));
   return [...problems].map((problem) => {
     const areas = group.areas.filter((area) => describeProblem(area, catalog) === problem);
-    if (areas.length === group.areas.length)
-      return `${problem.charAt(0).toUpperCase()}${problem.slice(1)}.`;
-    return `${listLayerNames({ ...group, areas }, catalog).join(", ")}: ${problem}.`;
+    const layerNames = listLayerNames({ ...group, areas }, catalog);
+    return layerNames.length === listLayerNames(group, catalog).length
+      ? `${problem.charAt(0).toUpperCase()}${problem.slice(1)}.`
+      : `${layerNames.join(", ")}: ${problem}.`;
   });
 }
 
