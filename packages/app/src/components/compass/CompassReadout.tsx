@@ -1,6 +1,6 @@
 import type { CompassMode } from "@pendage/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore, type StoreApi } from "zustand";
 import { Text } from "../ui";
 import type { ReadoutValues } from "./readoutValues";
@@ -23,6 +23,8 @@ const PRIMARY_FIELDS: Record<CompassMode, ReadoutField[]> = {
 };
 const LINE_ON_PLANE_FIELDS: ReadoutField[] = ["trend", "plunge", "rake"];
 
+const NARROW_SCREEN_WIDTH = 360;
+
 interface ReadoutFigureProps {
   store: StoreApi<ReadoutValues>;
   field: ReadoutField;
@@ -32,6 +34,7 @@ interface ReadoutFigureProps {
 /** Renders only when its own whole-degree value changes. */
 function ReadoutFigure({ store, field, isPrimary = false }: ReadoutFigureProps): ReactElement {
   const value = useStore(store, (values) => values[field]);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const label = FIELD_LABELS[field];
   return (
     <View
@@ -46,7 +49,7 @@ function ReadoutFigure({ store, field, isPrimary = false }: ReadoutFigureProps):
         variant={isPrimary ? "reading" : "header"}
         color={value === null ? "outline" : "onSurface"}
         maxFontSizeMultiplier={1}
-        style={styles.value}
+        style={[styles.value, isPrimary && isNarrow && styles.narrowValue]}
       >
         {value === null ? "–" : `${value}°`}
       </Text>
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "space-around" },
   primaryFigure: { alignItems: "center", minWidth: 76 },
   secondaryFigure: { flexDirection: "row", alignItems: "baseline", gap: 6 },
+  narrowValue: { fontSize: 34, lineHeight: 38 },
   value: { fontVariant: ["tabular-nums"] },
 });

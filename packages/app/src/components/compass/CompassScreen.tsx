@@ -32,7 +32,7 @@ import { CompassActions } from "./CompassActions";
 import { CompassDial } from "./CompassDial";
 import { CompassHelpSheet } from "./CompassHelpSheet";
 import { CompassReadout } from "./CompassReadout";
-import { CompassStatus } from "./CompassStatus";
+import { CompassStatus, InterferenceNotice } from "./CompassStatus";
 import { useCompass } from "./useCompass";
 import { useStationDeclination } from "./useStationDeclination";
 
@@ -102,7 +102,7 @@ function StationCompass({ station }: { station: Station }): ReactElement {
         <EmptyState
           illustration="compass"
           title={UNAVAILABLE_MESSAGE}
-          message="The phone’s motion sensors are not answering. The dial returns when they do."
+          message="The phone’s motion sensors are not responding."
         />
       ) : (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -137,6 +137,10 @@ function StationCompass({ station }: { station: Station }): ReactElement {
             <Notice tone="warning" icon="compass-outline" message={UNAVAILABLE_MESSAGE} />
           )}
         </ScrollView>
+      )}
+      {/* Outside the scroll view, so that a small screen cannot hide the warning. */}
+      {hasCompass && compass.interferenceCause && (
+        <InterferenceNotice cause={compass.interferenceCause} />
       )}
       {isHelpOpen && <CompassHelpSheet onClose={() => setIsHelpOpen(false)} />}
     </Screen>

@@ -1,12 +1,13 @@
 import { formatDeclination, type InterferenceCause, type MagneticContext } from "@pendage/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme";
 import { formatDeviation } from "../measurement/measurementText";
 import { Badge, LAYOUT, Notice } from "../ui";
 import type { Compass } from "./useCompass";
 
 const NEARBY_METAL_MESSAGE =
-  "Magnetic interference. Move your hammer and other metal away, then wave the phone in a figure of eight.";
+  "Magnetic interference. Move metal away, then wave the phone in a figure of eight.";
 
 const INTERFERENCE_MESSAGES: Record<InterferenceCause, string> = {
   intensity: NEARBY_METAL_MESSAGE,
@@ -31,28 +32,30 @@ interface CompassStatusProps {
   context: MagneticContext;
 }
 
-/** The lock state, the north in use, and the interference warning. */
+/** The lock state and the north in use. */
 export function CompassStatus({ compass, context }: CompassStatusProps): ReactElement {
   const declination = formatDeclination(context.declination);
   return (
-    <>
-      <View aria-live="polite" style={[LAYOUT.wrappingRow, styles.badges]}>
-        <LockBadge compass={compass} />
-        {context.isVerified ? (
-          <Badge label={`True north · magnetic ${declination}`} />
-        ) : (
-          <Badge tone="warning" label={`${declination} · declination unverified`} />
-        )}
-      </View>
-      {compass.interferenceCause && (
-        <Notice
-          tone="warning"
-          icon="magnet-outline"
-          message={INTERFERENCE_MESSAGES[compass.interferenceCause]}
-        />
+    <View aria-live="polite" style={[LAYOUT.wrappingRow, styles.badges]}>
+      <LockBadge compass={compass} />
+      {context.isVerified ? (
+        <Badge label={`True north · magnetic ${declination}`} />
+      ) : (
+        <Badge tone="warning" label={`${declination} · declination unverified`} />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ badges: { justifyContent: "center" } });
+export function InterferenceNotice({ cause }: { cause: InterferenceCause }): ReactElement {
+  return (
+    <View style={styles.notice}>
+      <Notice tone="warning" icon="magnet-outline" message={INTERFERENCE_MESSAGES[cause]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { justifyContent: "center" },
+  notice: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

@@ -11,6 +11,8 @@ import type { DialPose } from "./dialPose";
 const TICK_OUTER_RADIUS = 90;
 const LABEL_RADIUS = 69;
 const LABEL_BOX_SIZE = 40;
+/** On a smaller dial, in points, only the cardinal points fit inside the ticks. */
+const MIN_NUMBERED_SIZE = 240;
 const LABELS = ["N", "030", "060", "E", "120", "150", "S", "210", "240", "W", "300", "330"];
 
 function computePoint(azimuth: number, radius: number): { x: number; y: number } {
@@ -71,8 +73,9 @@ export function DialLabels({ pose, size }: DialLabelsProps): ReactElement {
       {LABELS.map((label, index) => {
         const { x, y } = computePoint(index * 30, (LABEL_RADIUS / DIAL_RADIUS) * (size / 2));
         const isCardinal = index % 3 === 0;
+        if (!isCardinal && size < MIN_NUMBERED_SIZE) return null;
         const cardinalColor = label === "N" ? "error" : "onSurface";
-        const fontSize = isCardinal ? size * 0.062 : Math.max(size * 0.038, 10);
+        const fontSize = isCardinal ? Math.max(size * 0.062, 14) : Math.max(size * 0.038, 10);
         return (
           <Animated.View
             key={label}

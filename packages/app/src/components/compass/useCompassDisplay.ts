@@ -8,7 +8,7 @@ import {
   type Vector3,
 } from "@pendage/shared";
 import { useRef, useState } from "react";
-import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import { useSharedValue, withSpring, type SharedValue } from "react-native-reanimated";
 import { createStore, type StoreApi } from "zustand";
 import {
   computeClinometerPose,
@@ -23,7 +23,8 @@ import {
   type ReadoutValues,
 } from "./readoutValues";
 
-const DIAL_TIMING = { duration: 100, easing: Easing.linear };
+/** Critically damped. A spring keeps its velocity when each sample retargets it; a timing restarts. */
+const DIAL_SPRING = { mass: 1, stiffness: 900, damping: 60 };
 /** The weight of the previous value in the exponential filter of the clinometer. */
 const GRAVITY_RETENTION = 0.8;
 
@@ -49,14 +50,14 @@ export function useCompassDisplay(): CompassDisplay {
 
   function moveDial(pose: DialPose): void {
     targetPose.current = pose;
-    dialPose.set(withTiming(pose, DIAL_TIMING));
+    dialPose.set(withSpring(pose, DIAL_SPRING));
   }
 
   function fillRing(progress: number): void {
-    // Restarting the animation with each sample would keep a full ring from ever closing.
     if (progress === targetProgress.current) return;
     targetProgress.current = progress;
-    lockProgress.set(withTiming(progress, DIAL_TIMING));
+    // The ring closes at once, with the vibration.
+    lockProgress.set(progress === 1 ? 1 : withSpring(progress, DIAL_SPRING));
   }
 
   function showCompass(state: LockState, declination: number): void {

@@ -6,7 +6,7 @@ import { showToast } from "../../stores/toastStore";
 import { Notice } from "../ui";
 
 interface DeclinationCorrectionNoticeProps {
-  station: Station;
+  station: Pick<Station, "id" | "lat" | "lon" | "alt">;
   measurements: readonly Measurement[];
 }
 

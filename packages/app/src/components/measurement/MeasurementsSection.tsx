@@ -9,8 +9,8 @@ import {
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { listStationMeasurements } from "../../db/measurementRepository";
-import { findStation } from "../../db/stationRepository";
 import { useQuery } from "../../hooks/useQuery";
+import { useStationFields } from "../../hooks/useStationFields";
 import { useSettings } from "../../stores/settingsStore";
 import { StructureSymbol } from "../structure/StructureSymbol";
 import { Button, ListCard, ListRow, Section, Text } from "../ui";
@@ -32,7 +32,7 @@ function formatNotationNote(measurements: Measurement[], notation: AttitudeNotat
 }
 
 export function MeasurementsSection({ stationId }: { stationId: string }): ReactElement | null {
-  const station = useQuery(findStation, stationId);
+  const station = useStationFields(stationId, ["id", "projectId", "lat", "lon", "alt"]);
   const measurements = useQuery(listStationMeasurements, stationId);
   const notation = useSettings((settings) => settings.attitudeNotation);
   const [isExpanded, setIsExpanded] = useState(false);
