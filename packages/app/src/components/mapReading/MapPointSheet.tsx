@@ -75,7 +75,7 @@ export function MapPointSheet({
   return (
     <Sheet
       title={found?.unit.name ?? "Point on the map"}
-      subtitle={found ? describeMapScale(found.tileZoom) : undefined}
+      subtitle={found ? `World geology · ${describeMapScale(found.tileZoom)}` : undefined}
       backdrop="none"
       maxHeightFraction={0.66}
       onClose={onClose}

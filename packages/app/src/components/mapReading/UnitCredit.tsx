@@ -6,8 +6,8 @@ import { Text } from "../ui";
 export function UnitCredit(): ReactElement {
   return (
     <Text variant="badge" weight="medium" color="onSurfaceVariant">
-      World geology {WORLD_GEOLOGY_TILE_LAYER.credit.text}. Ages from the {CHART_VERSION} chart, ©
-      International Commission on Stratigraphy. Both CC BY 4.0.
+      World geology {WORLD_GEOLOGY_TILE_LAYER.credit.text}. Ages from the {CHART_VERSION} chart of
+      the International Commission on Stratigraphy. Both CC BY 4.0.
     </Text>
   );
 }

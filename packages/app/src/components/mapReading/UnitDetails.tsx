@@ -1,12 +1,14 @@
 import type { MapUnit } from "@pendage/map";
 import { formatAgeRange, selectTextColor } from "@pendage/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card, LAYOUT, Text } from "../ui";
 import { TimeBarView } from "./TimeBarView";
 
 /** A longer value is set in a smaller type, so that it wraps between words. */
 const MAX_LARGE_VALUE_LENGTH = 16;
+/** Multiplied by the font scale. Tiles stack when two do not fit. */
+const MIN_TILE_WIDTH = 150;
 
 interface ValueTileProps {
   label: string;
@@ -16,10 +18,15 @@ interface ValueTileProps {
 }
 
 function ValueTile({ label, value, detail, colorHex }: ValueTileProps): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const textStyle = colorHex ? { color: selectTextColor(colorHex) } : undefined;
   return (
     <Card
-      style={[styles.tile, colorHex ? { backgroundColor: colorHex, borderColor: colorHex } : null]}
+      style={[
+        styles.tile,
+        { flexBasis },
+        colorHex ? { backgroundColor: colorHex, borderColor: colorHex } : null,
+      ]}
     >
       <Text variant="caption" color="onSurfaceVariant" style={textStyle}>
         {label}
@@ -65,5 +72,5 @@ export function UnitDetails({ unit }: { unit: MapUnit }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 150, alignSelf: "stretch", gap: 0 },
+  tile: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch", gap: 0 },
 });

@@ -18,6 +18,9 @@ const MODE_OPTIONS: Option<AnalysisMode>[] = [
   { value: "foldAxis", label: "Fold axis" },
 ];
 
+/** Minimum widths keep two rows aligned; with large text, a wider field wraps to the next row. */
+const COLUMN_WIDTHS = ["36%", "35%", "20%"] as const;
+
 interface AnalysisCardProps {
   analysis: StereonetPlot["analysis"];
   onChangeMode: (mode: AnalysisMode | null) => void;
@@ -29,12 +32,12 @@ function ReportDetails({ report }: { report: AnalysisReport }): ReactElement {
     <>
       {fields.length > 0 && (
         <View style={styles.fields}>
-          {fields.map(({ label, value }) => (
+          {fields.map(({ label, value }, index) => (
             <View
               key={label}
               accessible
               accessibilityLabel={`${label} ${value}`}
-              style={styles.field}
+              style={[styles.field, { minWidth: COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }]}
             >
               <Text variant="caption" color="onSurfaceVariant">
                 {label}
@@ -95,7 +98,7 @@ export function AnalysisCard({ analysis, onChangeMode }: AnalysisCardProps): Rea
       })}
       <Text variant="badge" weight="medium" color="onSurfaceVariant" style={LAYOUT.centeredText}>
         {analysis
-          ? `Drawn as a diamond · planes: ${NOTATION_LABELS[notation]}`
+          ? `Diamond on the net · planes: ${NOTATION_LABELS[notation]}`
           : "Choose a statistic, or tap a point to see its reading."}
       </Text>
     </Card>
@@ -105,7 +108,6 @@ export function AnalysisCard({ analysis, onChangeMode }: AnalysisCardProps): Rea
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.xs },
   fields: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm },
-  // Three aligned columns; a field wider than a third, as with large text, wraps to the next row.
-  field: { minWidth: "33%", paddingRight: SPACE.sm },
+  field: { paddingRight: SPACE.sm },
   plainSum: { alignItems: "flex-start", gap: SPACE.xs },
 });

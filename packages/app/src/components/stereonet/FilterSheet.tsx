@@ -1,6 +1,6 @@
 import { createSearchPredicate, formatCount, normalizeSearchText } from "@pendage/shared";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Button, LAYOUT, ListCard, ListRow, Sheet, Text, TextField } from "../ui";
+import { Button, LAYOUT, ListCard, ListRow, SearchField, Sheet, Text } from "../ui";
 
 const MIN_SEARCHABLE_COUNT = 13;
 const MAX_ROW_COUNT = 100;
@@ -40,18 +40,7 @@ export function FilterSheet(props: FilterSheetProps): ReactElement {
       title={props.title}
       onClose={props.onClose}
       isTall={isSearchable}
-      header={
-        isSearchable && (
-          <TextField
-            label="Search"
-            isLabelHidden
-            icon="search-outline"
-            placeholder="Search"
-            value={query}
-            onChangeText={setQuery}
-          />
-        )
-      }
+      header={isSearchable && <SearchField label="Search" value={query} onChangeText={setQuery} />}
       footer={<Button label="Done" onPress={props.onClose} style={LAYOUT.fill} />}
     >
       <ListCard>

@@ -15,8 +15,8 @@ export interface NetContext {
   palette: FigurePalette;
 }
 
-/** Above this count, outlines would cover the markers of a dense cluster. */
-const MAX_OUTLINED_MARKER_COUNT = 150;
+/** Smaller markers belong to dense plots, where outlines would cover them. */
+const MIN_OUTLINED_MARKER_RADIUS = 3.2;
 /** Planes within 1° share a great circle; above this count, within 5°. It bounds the path length. */
 const MAX_PRECISE_CIRCLE_COUNT = 1000;
 
@@ -41,14 +41,14 @@ export function buildMarkerPaths(
     return formatMarkers(centers, STRUCTURE_STYLES[group.structureType].markerShape, radius);
   };
   const color = getGroupColor(group, palette);
-  const isOutlined = group.attitudes.length <= MAX_OUTLINED_MARKER_COUNT;
+  const isOutlined = radius >= MIN_OUTLINED_MARKER_RADIUS;
   return [
     {
       id: `${group.key}-markers`,
       d: formatSubset(false),
       fill: color,
       ...(isOutlined
-        ? { stroke: palette.surface, strokeWidth: radius / 5 }
+        ? { stroke: palette.markerOutline, strokeWidth: radius / 7 }
         : { fillOpacity: 0.85 }),
     },
     {
@@ -94,8 +94,9 @@ export function buildContourPaths(
   return regions.map((rings, levelIndex) => ({
     id: `${group.key}-contour-${levelIndex}`,
     d: formatNetCurves(layout, rings),
-    fill: getGroupColor(group, palette),
-    fillOpacity: 0.09,
+    // The brighter variant of the colour keeps the markers distinct from their contours.
+    fill: STRUCTURE_STYLES[group.structureType].color.dark,
+    fillOpacity: palette.scheme === "light" ? 0.17 : 0.08,
     fillRule: "evenodd",
   }));
 }

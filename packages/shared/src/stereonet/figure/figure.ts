@@ -41,6 +41,7 @@ export interface FigurePalette {
   grid: string;
   foreground: string;
   secondaryText: string;
+  markerOutline: string;
   analysis: string;
 }
 
@@ -52,6 +53,7 @@ export const FIGURE_PALETTES: Record<FigurePalette["scheme"], FigurePalette> = {
     grid: "#DCE3EC",
     foreground: "#0F172A",
     secondaryText: "#526077",
+    markerOutline: "#0F172A",
     analysis: "#C2410C",
   },
   dark: {
@@ -60,6 +62,7 @@ export const FIGURE_PALETTES: Record<FigurePalette["scheme"], FigurePalette> = {
     grid: "#2F3A49",
     foreground: "#F1F5F9",
     secondaryText: "#9AA8BA",
+    markerOutline: "#0B0F14",
     analysis: "#FB923C",
   },
 };
