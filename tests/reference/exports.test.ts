@@ -1,6 +1,5 @@
 import { execFileSync } from "node:child_process";
 import path from "node:path";
-import type { NotebookRecords } from "@pendage/shared";
 import {
   exportProject,
   type ExportRequest,
@@ -10,73 +9,57 @@ import {
   createBackup,
   createTestStorage,
   deleteTestDirectories,
+  insertRecords,
   readSnapshot,
   restoreDocuments,
+  type TestStorage,
 } from "../../packages/app/test/backup/testStorage";
 import {
-  buildLine,
-  buildPlane,
   buildProject,
   buildRecords,
   buildStation,
 } from "../../packages/shared/test/formats/recordBuilders";
 import { readOgrFeatures, type OgrFeature } from "./ogrinfo";
-import { getReferencePath, readReferenceJson } from "./referenceData";
+import { insertRealNotebook } from "./realNotebook";
+import { getReferencePath } from "./referenceData";
 
-type SourceMeasurement =
-  | { kind: "plane"; dipDir: number; dip: number; label: string }
-  | { kind: "line"; trend: number; plunge: number; label: string };
+type SourceStation = ReturnType<typeof insertRealNotebook>["stations"][number];
 
-interface SourceStation {
-  code: string;
-  observedAt: string;
-  lat: number;
-  lon: number;
-  alt: number | null;
-  notes: string;
-  measurements: SourceMeasurement[];
-}
+const edgeCaseText = `]]> <b>&amp; "é" 'ß' \u0001\u000B\uFFFF 🪨\r\n-- <?xml`;
+const edgeCaseProject = buildProject({ name: edgeCaseText });
+const edgeCaseStations = [
+  { code: edgeCaseText, name: edgeCaseText, notes: edgeCaseText, lon: 180, lat: -90, alt: -1e-7 },
+  { code: "B", lat: 1e-7, lon: -1e-7, chronoUnitId: "Bajocian" },
+  { code: "C", lat: null, lon: null },
+].map((fields) => buildStation(edgeCaseProject, fields));
 
-const sourceStations: SourceStation[] = readReferenceJson(
-  "notebook/shebandowan_notebook.json",
-).stations;
-const sourceMeasurements = sourceStations.flatMap((station) => station.measurements);
-const project = buildProject({ name: "Shebandowan" });
+let storage: TestStorage;
+let realProjectId: string;
+/** The source stations in the order of an export. */
+let stationsByTime: SourceStation[];
 
-function buildRealRecords(): NotebookRecords {
-  const records = buildRecords({ projects: [project] });
-  for (const { code, observedAt, lat, lon, alt, notes, measurements } of sourceStations) {
-    const fields = { code, lat, lon, alt, notes, observedAt: new Date(observedAt).toISOString() };
-    const station = buildStation(project, fields);
-    records.stations.push(station);
-    records.measurements.push(
-      ...measurements.map((source) =>
-        source.kind === "plane" ? buildPlane(station, source) : buildLine(station, source),
-      ),
-    );
-  }
-  return records;
-}
+beforeAll(async () => {
+  storage = await createTestStorage();
+  const { projectId, stations } = insertRealNotebook(storage.notebook);
+  realProjectId = projectId;
+  stationsByTime = stations.sort(
+    (a, b) => a.observedAt.localeCompare(b.observedAt) || (a.code < b.code ? -1 : 1),
+  );
+  await insertRecords(
+    storage,
+    buildRecords({ projects: [edgeCaseProject], stations: edgeCaseStations }),
+  );
+});
+afterAll(deleteTestDirectories);
 
-function buildEdgeCaseRecords(): NotebookRecords {
-  const notes = `]]> <b>&amp; "é" 'ß' \u0001\u000B\uFFFF 🪨\r\n-- <?xml`;
-  const stations = [
-    buildStation(project, { code: notes, name: notes, notes, lon: 180, lat: -90, alt: -1e-7 }),
-    buildStation(project, { code: "B", lat: 1e-7, lon: -1e-7, chronoUnitId: "Bajocian" }),
-    buildStation(project, { code: "C", lat: null, lon: null }),
-  ];
-  return buildRecords({ projects: [{ ...project, name: notes }], stations });
-}
-
-async function exportFile(records: NotebookRecords, fields: Partial<ExportRequest>) {
-  const storage = await createTestStorage(records);
-  const request = buildExportRequest({ projectId: project.id, format: "csv", ...fields });
+async function exportFile(fields: Partial<ExportRequest>) {
+  const request = buildExportRequest({ projectId: realProjectId, format: "csv", ...fields });
   const { files } = await exportProject(storage, request);
   return path.join(storage.directory, files[0]?.path ?? "");
 }
 
 async function readWithOgr(fields: Partial<ExportRequest>, openOptions?: readonly string[]) {
-  return readOgrFeatures(await exportFile(buildRealRecords(), fields), openOptions);
+  return readOgrFeatures(await exportFile(fields), openOptions);
 }
 
 function listExpectedPoints(stations: readonly SourceStation[]) {
@@ -91,16 +74,15 @@ function listPoints(features: readonly OgrFeature[], codeProperty: string) {
   return features.map(({ properties, point }) => [properties[codeProperty], ...point]);
 }
 
-const stationsByTime = [...sourceStations].sort(
-  (a, b) => a.observedAt.localeCompare(b.observedAt) || (a.code < b.code ? -1 : 1),
-);
-const expectedAttitudes = stationsByTime.flatMap(({ code, measurements }) =>
-  measurements.map((source) =>
-    source.kind === "plane"
-      ? [code, source.dipDir, source.dip]
-      : [code, source.trend, source.plunge],
-  ),
-);
+function listExpectedAttitudes() {
+  return stationsByTime.flatMap(({ code, measurements }) =>
+    measurements.map((source) =>
+      source.kind === "plane"
+        ? [code, source.dipDir, source.dip]
+        : [code, source.trend, source.plunge],
+    ),
+  );
+}
 
 function listAttitudes(features: readonly OgrFeature[]) {
   return features
@@ -112,10 +94,8 @@ function listAttitudes(features: readonly OgrFeature[]) {
     ]);
 }
 
-afterEach(deleteTestDirectories);
-
 test("the reference notebook has 93 stations and 646 measurements", () => {
-  expect([sourceStations.length, sourceMeasurements.length]).toEqual([93, 646]);
+  expect([stationsByTime.length, listExpectedAttitudes().length]).toEqual([93, 646]);
 });
 
 describe.each([
@@ -123,10 +103,10 @@ describe.each([
   ["kml", "schemas/ogckml22.xsd"],
 ] as const)("%s", (format, schemaPath) => {
   test.each([
-    ["the real notebook", buildRealRecords],
-    ["markup, control characters and extreme coordinates", buildEdgeCaseRecords],
-  ])("is valid for %s", async (_name, buildCaseRecords) => {
-    const filePath = await exportFile(buildCaseRecords(), { format });
+    ["the real notebook", () => realProjectId],
+    ["markup, control characters and extreme coordinates", () => edgeCaseProject.id],
+  ])("is valid for %s", async (_name, getProjectId) => {
+    const filePath = await exportFile({ format, projectId: getProjectId() });
     const xmllintArguments = [
       "--nonet",
       "--noout",
@@ -160,7 +140,7 @@ test("GDAL reads the notes of the GeoJSON file unchanged", async () => {
 
 test("GDAL reads every attitude of the per-measurement GeoJSON file", async () => {
   const features = await readWithOgr({ format: "geojson", geoJsonFeatureUnit: "measurement" });
-  expect(listAttitudes(features)).toEqual(expectedAttitudes);
+  expect(listAttitudes(features)).toEqual(listExpectedAttitudes());
 });
 
 describe.each(["comma", "semicolon"] as const)("the %s CSV file", (csvDialect) => {
@@ -172,7 +152,7 @@ describe.each(["comma", "semicolon"] as const)("the %s CSV file", (csvDialect) =
 
   test("gives GDAL every attitude as a number", async () => {
     expect(listAttitudes(await readWithOgr({ csvDialect }, openOptions))).toEqual(
-      expectedAttitudes,
+      listExpectedAttitudes(),
     );
   });
 
@@ -187,8 +167,7 @@ describe.each(["comma", "semicolon"] as const)("the %s CSV file", (csvDialect) =
 });
 
 test("the real notebook survives a backup and a restore", async () => {
-  const source = await createTestStorage(buildRealRecords());
   const target = await createTestStorage();
-  await restoreDocuments(target, await createBackup(source), "merge");
-  expect(await readSnapshot(target)).toEqual(await readSnapshot(source));
+  await restoreDocuments(target, await createBackup(storage), "merge");
+  expect(await readSnapshot(target)).toEqual(await readSnapshot(storage));
 });

@@ -168,6 +168,16 @@ describe("Restore", () => {
     expect(findStation(context.notebook.database, newStation.id)).not.toBeNull();
   });
 
+  test("a restore that does not fit names the cause", async () => {
+    const context = await createFilledContext();
+    await exportProjectZip(context);
+    context.setStorageFull(true);
+    const { press } = await openScreen(context, "/restore");
+    await press("button", "Choose ZIP");
+    await press("button", "Restore with Merge");
+    expect(screen.getByText(/not enough space on this phone/)).toBeOnTheScreen();
+  });
+
   test("a file that is not a backup is refused with its cause", async () => {
     const context = createTestContext();
     await context.fileStore.writeFile("notes.txt", "Marl over limestone, dipping east.");

@@ -46,7 +46,6 @@ export function ArchiveSummary({ archive }: { archive: VerifiedArchive }): React
             { label: "Stations", value: formatInteger(records.stations.length) },
             { label: "Measurements", value: formatInteger(records.measurements.length) },
             { label: "Photos", value: formatInteger(records.photos.length) },
-            { label: "Samples", value: formatInteger(records.samples.length) },
           ]}
         />
       </Card>

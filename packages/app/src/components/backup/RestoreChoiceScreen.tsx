@@ -9,8 +9,9 @@ import {
 } from "../../services/backup/restoreArchive";
 import { updateSettings } from "../../stores/settingsStore";
 import { ProgressDialog } from "../export/ProgressDialog";
+import { TaskErrorSheet } from "../export/TaskErrorSheet";
 import { useTask } from "../export/useTask";
-import { Button, ConfirmSheet, LAYOUT, ListCard, ListRow, Notice, Screen, Section } from "../ui";
+import { Button, ConfirmSheet, LAYOUT, ListCard, ListRow, Screen, Section } from "../ui";
 import { ArchiveContents, ArchiveSummary } from "./ArchiveContents";
 import { describeReplaceImpact } from "./restoreText";
 
@@ -54,7 +55,6 @@ export function RestoreChoiceScreen(props: RestoreChoiceScreenProps): ReactEleme
         />
       }
     >
-      {task.error && <Notice tone="error" message={`${task.error} Nothing was changed.`} />}
       <ArchiveSummary archive={archive} />
       <Section title="How to restore">
         <ListCard>
@@ -76,6 +76,7 @@ export function RestoreChoiceScreen(props: RestoreChoiceScreenProps): ReactEleme
       </Section>
       <ArchiveContents archive={archive} />
       <ProgressDialog title="Restoring" task={task} />
+      <TaskErrorSheet title="Restore failed" task={task} />
       {isConfirming && replaceWarning && (
         <ConfirmSheet
           isDestructive

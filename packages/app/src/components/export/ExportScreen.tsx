@@ -35,7 +35,7 @@ function formatContentCounts(stations: readonly StationSummary[]): string {
   return [
     formatCount(stations.length, "station"),
     formatCount(measurementCount, "measurement"),
-    formatCount(photoCount, "photo"),
+    ...(photoCount > 0 ? [formatCount(photoCount, "photo")] : []),
   ].join(" · ");
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import type { ExportResult } from "../../services/export/exportFiles";
 import { Button, Icon, LAYOUT, ListCard, ListRow, Notice, Sheet } from "../ui";
 import { ProgressDialog } from "./ProgressDialog";
+import { TaskErrorSheet } from "./TaskErrorSheet";
 import type { FileExport } from "./useFileExport";
 
 interface FileExportSheetsProps {
@@ -75,15 +76,7 @@ export function FileExportSheets({ fileExport, noun }: FileExportSheetsProps): R
     <>
       <ProgressDialog title={`Preparing the ${noun.toLowerCase()}`} task={task} />
       {result && <ResultSheet fileExport={fileExport} noun={noun} result={result} />}
-      {task.error && (
-        <Sheet
-          title={`${noun} failed`}
-          onClose={task.clearError}
-          footer={<Button label="OK" onPress={task.clearError} style={LAYOUT.fill} />}
-        >
-          <Notice tone="error" message={task.error} />
-        </Sheet>
-      )}
+      <TaskErrorSheet title={`${noun} failed`} task={task} />
     </>
   );
 }

@@ -17,7 +17,7 @@ export interface FileExport {
 /** Writes files and hands them to the share sheet. `onAllShared` runs once each has been handed. */
 export function useFileExport(onAllShared?: () => void): FileExport {
   const { sharing } = useServices();
-  const task = useTask("The file could not be written. Your notebook is unchanged: try again.");
+  const task = useTask("The file could not be written. Try again.");
   const [result, setResult] = useState<ExportResult | null>(null);
   const [sharedPaths, setSharedPaths] = useState<readonly string[]>([]);
   const [hasShareFailed, setHasShareFailed] = useState(false);

@@ -27,7 +27,7 @@ export const ARCHIVE_LIMITS = {
 };
 
 /** "stations" is a selection from one project. Only "notebook" has a checklist and settings. */
-export const ARCHIVE_SCOPES = ["notebook", "project", "stations"] as const;
+const ARCHIVE_SCOPES = ["notebook", "project", "stations"] as const;
 export type ArchiveScope = (typeof ARCHIVE_SCOPES)[number];
 
 /** The fields that every schema version keeps, read before the rest of the manifest. */
