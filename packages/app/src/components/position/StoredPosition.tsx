@@ -48,26 +48,29 @@ export function StoredPosition({
             <ActivityIndicator size={14} accessibilityLabel="Improving the position" />
           )}
         </View>
-        <Button
-          variant="link"
-          icon="navigate-outline"
-          label="Go to"
-          onPress={() => router.dismissTo(`/project/${projectId}/map?goToStationId=${id}`)}
-        />
-        <Button
-          variant="link"
-          icon="scan-outline"
-          label="AR"
-          accessibilityLabel="Find in the AR view"
-          onPress={() => router.navigate(`/ar/${projectId}?stationId=${id}`)}
-        />
-        <Button variant="link" icon="refresh" label="Refresh" onPress={onRefresh} />
+        <View style={styles.actions}>
+          <Button
+            variant="link"
+            icon="navigate-outline"
+            label="Go to"
+            onPress={() => router.dismissTo(`/project/${projectId}/map?goToStationId=${id}`)}
+          />
+          <Button
+            variant="link"
+            icon="scan-outline"
+            label="AR"
+            accessibilityLabel="Find in the AR view"
+            onPress={() => router.navigate(`/ar/${projectId}?stationId=${id}`)}
+          />
+          <Button variant="link" icon="refresh" label="Refresh" onPress={onRefresh} />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: SPACE.md },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -14,7 +14,7 @@ import { useSettings } from "../../stores/settingsStore";
 import { SPACE, useAppTheme } from "../../theme";
 import { AccuracyBadge, isAccuracyPoor } from "../position/AccuracyBadge";
 import { StructureSymbol } from "../structure/StructureSymbol";
-import { Badge, Card, Icon, Text, Touchable, type IconName } from "../ui";
+import { Badge, Card, Icon, LAYOUT, Text, Touchable, type IconName } from "../ui";
 
 function CountLabel({ icon, count }: { icon: IconName; count: number }): ReactElement {
   return (
@@ -65,12 +65,24 @@ export function StationRow({ station }: { station: StationSummary }): ReactEleme
       <Card style={styles.card}>
         <StationTile station={station} />
         <View style={styles.text}>
-          <Text numberOfLines={2}>
-            <Text weight="bold">{station.code}</Text>
-            {station.name ? ` ${station.name}` : ""}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text numberOfLines={2} style={LAYOUT.fill}>
+              <Text weight="bold">{station.code}</Text>
+              {station.name ? ` ${station.name}` : ""}
+            </Text>
+            {attitudeText && (
+              <Text variant="number" maxFontSizeMultiplier={1.2}>
+                {attitudeText}
+              </Text>
+            )}
+          </View>
           <View style={styles.description}>
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.rock}>
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              style={LAYOUT.shrink}
+            >
               {rockText}
             </Text>
             <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.age}>
@@ -86,11 +98,6 @@ export function StationRow({ station }: { station: StationSummary }): ReactEleme
             )}
           </View>
         </View>
-        {attitudeText && (
-          <Text variant="number" maxFontSizeMultiplier={1.2}>
-            {attitudeText}
-          </Text>
-        )}
       </Card>
     </Touchable>
   );
@@ -100,9 +107,9 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   tile: { width: 48, height: 48, borderRadius: 10, alignItems: "center", justifyContent: "center" },
   text: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: "row", gap: SPACE.sm },
   description: { flexDirection: "row" },
-  rock: { flexShrink: 1 },
-  age: { maxWidth: "60%" },
+  age: { flexShrink: 0, maxWidth: "60%" },
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.md },
   count: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 });

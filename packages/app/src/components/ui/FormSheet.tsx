@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Button } from "./Button";
-import { ConfirmSheet } from "./ConfirmSheet";
+import { DiscardSheet } from "./DiscardSheet";
 import { LAYOUT } from "./layout";
 import { Sheet, type SheetProps } from "./Sheet";
 
@@ -25,17 +25,7 @@ export function FormSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   if (isConfirmingDiscard) {
-    return (
-      <ConfirmSheet
-        title="Discard changes?"
-        message="What you typed here has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    );
+    return <DiscardSheet onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
   }
   return (
     <Sheet
