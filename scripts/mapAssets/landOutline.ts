@@ -15,6 +15,10 @@ function unwrapRing(ring: Position[]): Position[] {
     const continuousLon = lon + 360 * Math.round((previousLon - lon) / 360);
     positions.push([roundToDecimals(continuousLon, 2), roundToDecimals(lat, 2)]);
   }
+  // A hole must lie on the same world copy as its outer ring.
+  const meanLon = positions.reduce((sum, [lon]) => sum + lon, 0) / positions.length;
+  for (const position of positions) position[0] -= 360 * Math.round(meanLon / 360);
+
   const first = positions[0];
   const last = positions.at(-1);
   if (!first || !last || first[0] === last[0]) return positions;

@@ -35,7 +35,7 @@ describe("computeFitCamera", () => {
     expect(camera).toEqual({
       lat: expect.closeTo(JURA.lat),
       lon: JURA.lon,
-      cameraZoom: 15,
+      cameraZoom: 16,
       bearing: 0,
     });
   });

@@ -1,5 +1,5 @@
 import { computeDistance, type Coordinates, getStructureSymbol } from "@pendage/shared";
-import { normalizeAzimuth, type StructureAttitude } from "@pendage/shared";
+import { normalizeAzimuth, STRUCTURE_STYLES, type StructureAttitude } from "@pendage/shared";
 import type { Feature, FeatureCollection, Point } from "geojson";
 
 export interface MapStation extends Coordinates {
@@ -32,6 +32,7 @@ function buildPlaneProperties(plane: PlaneAttitude): Properties {
   return {
     planeImage: getSymbolImageId(plane),
     planeRotation: getStructureSymbol(plane).rotation,
+    planeColor: STRUCTURE_STYLES[plane.structureType].color.light,
     dipDir: plane.dipDir,
     // The horizontal and vertical symbols carry no figure.
     ...(dip > 0 && dip < 90 && { dipLabel: String(dip) }),
@@ -42,6 +43,7 @@ function buildLineProperties(line: LineAttitude): Properties {
   return {
     lineImage: getSymbolImageId(line),
     lineRotation: line.trend,
+    lineColor: STRUCTURE_STYLES[line.structureType].color.light,
     plungeLabel: String(Math.round(line.plunge)),
   };
 }

@@ -99,7 +99,7 @@ export const BUILT_IN_MAP_LAYERS: MapLayer[] = [
   buildSingleLayer("france-geology-harmonized", "geology", {
     name: "Harmonized map of France",
     shortName: "Harmonized",
-    description: "BRGM · 1:50,000, without sheet edges",
+    description: "BRGM · seamless 1:50,000",
   }),
   buildSingleLayer(LITHOLOGY_LAYER_ID, "geology", {
     shortName: "Lithology",

@@ -22,7 +22,7 @@ export const STATION_SOURCE_ID = "stations" satisfies GeoJsonSourceId;
 export const EMPTY_FEATURES: FeatureCollection = { type: "FeatureCollection", features: [] };
 
 /** Stations are clustered up to this zoom, and drawn with their symbols above it. */
-export const MAX_CLUSTER_ZOOM = 10;
+export const MAX_CLUSTER_ZOOM = 11;
 const CLUSTER_RADIUS = 44;
 
 export function isGeoJsonSourceId(sourceId: string): sourceId is GeoJsonSourceId {

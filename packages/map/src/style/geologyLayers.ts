@@ -1,5 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
-import { FONT_STACK, interpolateByZoom, matchProperty } from "./expressions";
+import { TEXT_FONT, interpolateByZoom, matchProperty } from "./expressions";
 import { NOTEBOOK_COLORS } from "./palette";
 
 interface LineClass {
@@ -102,7 +102,7 @@ export function buildGeologyLayers(source: string, opacity: number): LayerSpecif
         "symbol-placement": "line",
         "symbol-spacing": 500,
         "text-field": ["get", "type"],
-        "text-font": [FONT_STACK],
+        "text-font": TEXT_FONT,
         "text-size": 11,
         "text-offset": [0, -0.8],
       },

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 import { MIN_SHEET_GRID_CAMERA_ZOOM } from "../view/layerVisibility";
-import { FONT_STACK, interpolateByZoom } from "./expressions";
+import { TEXT_FONT, interpolateByZoom } from "./expressions";
 import { type MapColorScheme, type MapPalette, NOTEBOOK_COLORS } from "./palette";
 
 /** Below this camera zoom the bundled land outline stands in for missing tiles. */
@@ -64,7 +64,7 @@ export function buildSheetLayers(palette: MapPalette, opacity: number): LayerSpe
       filter: matchKind("label"),
       layout: {
         "text-field": ["get", "label"],
-        "text-font": [FONT_STACK],
+        "text-font": TEXT_FONT,
         "text-size": interpolateByZoom([7, 10], [10, 15]),
         "text-max-width": 7,
       },

@@ -1,16 +1,62 @@
-import type {
-  ExpressionSpecification,
-  LayerSpecification,
-  SymbolLayerSpecification,
-} from "@maplibre/maplibre-gl-style-spec";
+import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 import { normalizeAzimuth } from "@pendage/shared";
-import { FONT_STACK, interpolateByZoom } from "./expressions";
+import { TEXT_FONT, interpolateByZoom } from "./expressions";
 import { MAX_CLUSTER_ZOOM, STATION_SOURCE_ID } from "./geoJsonSources";
 import { NOTEBOOK_COLORS } from "./palette";
 
 const MIN_SYMBOL_ZOOM = MAX_CLUSTER_ZOOM + 1;
 const IS_CLUSTER: ExpressionSpecification = ["has", "point_count"];
 const IS_STATION: ExpressionSpecification = ["has", "stationId"];
+
+/** Further out, an arrow would only obscure the plane symbol of its station. */
+const MIN_LINE_ON_PLANE_ZOOM = 15;
+const SHOWS_LINE: ExpressionSpecification = [
+  "all",
+  ["has", "lineImage"],
+  ["any", ["!", ["has", "planeImage"]], [">=", ["zoom"], MIN_LINE_ON_PLANE_ZOOM]],
+];
+
+interface StationLabel {
+  property: string;
+  /** The property that holds the direction in which the label lies from the station. */
+  azimuthProperty: string;
+  filter: ExpressionSpecification;
+  minZoom: number;
+  offsetEm: number;
+  size: number;
+  color: string | ExpressionSpecification;
+}
+
+/** Where labels collide, the later one is kept. */
+const STATION_LABELS: StationLabel[] = [
+  {
+    property: "plungeLabel",
+    azimuthProperty: "lineRotation",
+    filter: SHOWS_LINE,
+    minZoom: MIN_SYMBOL_ZOOM,
+    offsetEm: 1.7,
+    size: 13,
+    color: ["get", "lineColor"],
+  },
+  {
+    property: "code",
+    azimuthProperty: "codeAzimuth",
+    filter: IS_STATION,
+    minZoom: 0,
+    offsetEm: 0.9,
+    size: 12,
+    color: NOTEBOOK_COLORS.code,
+  },
+  {
+    property: "dipLabel",
+    azimuthProperty: "dipDir",
+    filter: ["has", "dipLabel"],
+    minZoom: MIN_SYMBOL_ZOOM,
+    offsetEm: 0.95,
+    size: 14,
+    color: ["get", "planeColor"],
+  },
+];
 
 /** The anchor that puts a label in each 45° sector, clockwise from the top of the screen. */
 const SECTOR_ANCHORS = [
@@ -35,13 +81,16 @@ function buildAnchorExpression(property: string, bearing: number): ExpressionSpe
   ];
 }
 
-function buildSymbolLayer(kind: "plane" | "line"): SymbolLayerSpecification {
+function buildSymbolLayer(
+  kind: "plane" | "line",
+  filter: ExpressionSpecification,
+): LayerSpecification {
   return {
     id: `station-${kind}-symbol`,
     type: "symbol",
     source: STATION_SOURCE_ID,
     minzoom: MIN_SYMBOL_ZOOM,
-    filter: ["has", `${kind}Image`],
+    filter,
     layout: {
       "icon-image": ["get", `${kind}Image`],
       "icon-rotate": ["get", `${kind}Rotation`],
@@ -52,27 +101,23 @@ function buildSymbolLayer(kind: "plane" | "line"): SymbolLayerSpecification {
   };
 }
 
-function buildLabelLayer(
-  property: "code" | "dipLabel" | "plungeLabel",
-  placement: { azimuthProperty: string; offsetEm: number; bearing: number },
-): SymbolLayerSpecification {
-  const isCode = property === "code";
+function buildLabelLayer(label: StationLabel, bearing: number): LayerSpecification {
   return {
-    id: `station-${property}`,
+    id: `station-${label.property}`,
     type: "symbol",
     source: STATION_SOURCE_ID,
-    minzoom: isCode ? 0 : MIN_SYMBOL_ZOOM,
-    filter: ["has", property],
+    minzoom: label.minZoom,
+    filter: label.filter,
     layout: {
-      "text-field": ["get", property],
-      "text-font": [FONT_STACK],
-      "text-size": isCode ? 12 : 14,
-      "text-anchor": buildAnchorExpression(placement.azimuthProperty, placement.bearing),
-      "text-radial-offset": placement.offsetEm,
+      "text-field": ["get", label.property],
+      "text-font": TEXT_FONT,
+      "text-size": label.size,
+      "text-anchor": buildAnchorExpression(label.azimuthProperty, bearing),
+      "text-radial-offset": label.offsetEm,
       "text-padding": 0,
     },
     paint: {
-      "text-color": isCode ? NOTEBOOK_COLORS.code : NOTEBOOK_COLORS.ink,
+      "text-color": label.color,
       "text-halo-color": NOTEBOOK_COLORS.halo,
       "text-halo-width": 2,
     },
@@ -86,8 +131,8 @@ export function buildStationLayers(bearing: number): LayerSpecification[] {
     "circle-stroke-color": NOTEBOOK_COLORS.halo,
   };
   return [
-    buildSymbolLayer("line"),
-    buildSymbolLayer("plane"),
+    buildSymbolLayer("line", SHOWS_LINE),
+    buildSymbolLayer("plane", ["has", "planeImage"]),
     {
       id: "station-marker",
       type: "circle",
@@ -105,9 +150,7 @@ export function buildStationLayers(bearing: number): LayerSpecification[] {
         "circle-stroke-width": interpolateByZoom([MAX_CLUSTER_ZOOM, 2], [MIN_SYMBOL_ZOOM, 1.2]),
       },
     },
-    buildLabelLayer("code", { azimuthProperty: "codeAzimuth", offsetEm: 0.9, bearing }),
-    buildLabelLayer("plungeLabel", { azimuthProperty: "lineRotation", offsetEm: 1.6, bearing }),
-    buildLabelLayer("dipLabel", { azimuthProperty: "dipDir", offsetEm: 1, bearing }),
+    ...STATION_LABELS.map((label) => buildLabelLayer(label, bearing)),
     {
       id: "station-cluster",
       type: "circle",
@@ -126,7 +169,7 @@ export function buildStationLayers(bearing: number): LayerSpecification[] {
       filter: IS_CLUSTER,
       layout: {
         "text-field": ["to-string", ["get", "point_count"]],
-        "text-font": [FONT_STACK],
+        "text-font": TEXT_FONT,
         "text-size": 14,
         "text-allow-overlap": true,
       },

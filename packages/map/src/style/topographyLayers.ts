@@ -4,7 +4,7 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
-import { FONT_STACK, interpolateByZoom, matchProperty } from "./expressions";
+import { TEXT_FONT, interpolateByZoom, matchProperty } from "./expressions";
 import type { MapPalette } from "./palette";
 
 // Layer and class names follow the OpenMapTiles schema.
@@ -101,7 +101,7 @@ export function buildTopographyLabels(source: string, palette: MapPalette): Laye
     source,
     "source-layer": "place",
     ...fields,
-    layout: { "text-field": NAME, "text-font": [FONT_STACK], "text-size": 12, ...fields.layout },
+    layout: { "text-field": NAME, "text-font": TEXT_FONT, "text-size": 12, ...fields.layout },
     paint: { "text-color": color, "text-halo-color": palette.labelHalo, "text-halo-width": 1.4 },
   });
 

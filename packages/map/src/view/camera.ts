@@ -16,8 +16,9 @@ export const WORLD_CAMERA: MapCamera = { lat: 30, lon: 10, cameraZoom: 0.8, bear
 
 /** The side of the world at camera zoom 0, in points. */
 const WORLD_SIZE = 512;
-const FIT_PADDING = 72;
-const MAX_FIT_CAMERA_ZOOM = 15;
+/** Keeps fitted points clear of the map's buttons. */
+const FIT_PADDING = { horizontal: 76, vertical: 116 };
+const MAX_FIT_CAMERA_ZOOM = 16;
 
 /** Inverts `projectToTileGrid(point, 0)`. The longitude is not wrapped. */
 function unprojectWorldPoint(x: number, y: number): Coordinates {
@@ -46,11 +47,11 @@ export function computeBoundsCamera([west, south, east, north]: Bounds, size: Ma
   const top = projectToTileGrid({ lat: north, lon: 0 }, 0).y;
   const bottom = projectToTileGrid({ lat: south, lon: 0 }, 0).y;
   const lonSpan = east >= west ? east - west : east - west + 360;
-  const computeZoom = (length: number, worldFraction: number): number =>
-    Math.log2(Math.max(length - 2 * FIT_PADDING, length / 2) / (worldFraction * WORLD_SIZE));
+  const computeZoom = (length: number, padding: number, worldFraction: number): number =>
+    Math.log2(Math.max(length - 2 * padding, length / 2) / (worldFraction * WORLD_SIZE));
   const cameraZoom = Math.min(
-    computeZoom(size.width, lonSpan / 360),
-    computeZoom(size.height, bottom - top),
+    computeZoom(size.width, FIT_PADDING.horizontal, lonSpan / 360),
+    computeZoom(size.height, FIT_PADDING.vertical, bottom - top),
   );
   return {
     lat: unprojectWorldPoint(0, (top + bottom) / 2).lat,

@@ -8,7 +8,7 @@ import { ListRow } from "../ui";
 import { LayerProblemNotice } from "./LayerProblemNotice";
 import { LayerThumbnail } from "./LayerThumbnail";
 import { OpacitySlider } from "./OpacitySlider";
-import { ScaleChips } from "./ScaleChips";
+import { ScaleSelector } from "./ScaleSelector";
 
 interface LayerRowProps {
   map: MapController;
@@ -36,7 +36,7 @@ export function LayerRow({ map, layer, isShown }: LayerRowProps): ReactElement {
       {isShown && (
         <View style={styles.settings}>
           <LayerProblemNotice map={map} layer={layer} />
-          {hasScales && <ScaleChips />}
+          {hasScales && <ScaleSelector />}
           <OpacitySlider layer={layer} />
         </View>
       )}
@@ -44,4 +44,4 @@ export function LayerRow({ map, layer, isShown }: LayerRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ settings: { paddingHorizontal: SPACE.md } });
+const styles = StyleSheet.create({ settings: { gap: SPACE.xs, paddingHorizontal: SPACE.md } });

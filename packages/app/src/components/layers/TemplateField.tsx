@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { TextField } from "../ui";
 
 interface TemplateFieldProps {
@@ -19,6 +20,9 @@ export function TemplateField(props: TemplateFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       inputMode="url"
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 136, fontSize: 14, lineHeight: 19 } });

@@ -1,6 +1,6 @@
 import { type MapStation, NOTEBOOK_COLORS } from "@pendage/map";
 import { formatCoordinates } from "@pendage/shared";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useCurrentPosition } from "../../hooks/useCurrentPosition";
@@ -31,6 +31,11 @@ export function CrosshairMap({ map, stations }: CrosshairMapProps): ReactElement
   const layers = useSelectedLayers(map.viewport);
   const sources = useMapSources(layers, map.viewport);
   const location = useCurrentPosition({ shouldRequestPermission: false });
+  // Structure symbols would obscure the crosshair.
+  const markers = useMemo(
+    () => stations.map((station) => ({ ...station, attitudes: [] })),
+    [stations],
+  );
   useAutomaticCamera(map, location.fix, null);
 
   return (
@@ -39,7 +44,7 @@ export function CrosshairMap({ map, stations }: CrosshairMapProps): ReactElement
         map={map}
         layers={layers}
         sources={sources}
-        stations={stations}
+        stations={markers}
         position={location.fix}
         onPress={({ point }) => map.moveCamera({ ...map.viewport, ...point })}
       />
