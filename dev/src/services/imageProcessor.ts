@@ -1,4 +1,5 @@
 import { computeResizedSize, type ImageProcessor } from "@pendage/app/src/services/ImageProcessor";
+import { SOFTWARE_CANVAS } from "./camera/drawOutcrop";
 
 export function createDevImageProcessor(): ImageProcessor {
   return {
@@ -6,7 +7,7 @@ export function createDevImageProcessor(): ImageProcessor {
       const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
       const { width, height } = computeResizedSize(bitmap, resize);
       const canvas = new OffscreenCanvas(width, height);
-      const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D;
+      const context = canvas.getContext("2d", SOFTWARE_CANVAS) as OffscreenCanvasRenderingContext2D;
       context.imageSmoothingQuality = "high";
       context.drawImage(bitmap, 0, 0, width, height);
       bitmap.close();

@@ -1,6 +1,6 @@
 import { clampNumber, computeFocalLength, normalizeAzimuth, toRadians } from "@pendage/shared";
 import type { PhonePose } from "../../../../packages/shared/test/orientation/sensorSimulation";
-import { getOutcropPanorama, PANORAMA_SPAN } from "./drawOutcrop";
+import { getOutcropPanorama, PANORAMA_SPAN, SOFTWARE_CANVAS } from "./drawOutcrop";
 
 /** The panorama ends beyond this pitch. */
 const MAX_PITCH = 8;
@@ -33,7 +33,7 @@ export function drawCameraView(canvas: HTMLCanvasElement, aim: CameraAim, zoom: 
   const top = (canvas.height - side) / 2 + aim.pitch * pixelsPerDegree;
   for (const copyIndex of [-1, 0, 1]) {
     canvas
-      .getContext("2d")
+      .getContext("2d", SOFTWARE_CANVAS)
       ?.drawImage(getOutcropPanorama(), left + copyIndex * side, top, side + 1, side);
   }
 }

@@ -4,6 +4,9 @@ import { createGaussianGenerator } from "../../../../packages/shared/test/orient
 export const PANORAMA_SPAN = 90;
 const SIZE = 2048;
 
+/** Keeps a canvas on the CPU, which is much faster than the emulated GPU of a headless browser. */
+export const SOFTWARE_CANVAS = { willReadFrequently: true };
+
 const BED_COLORS = ["#D9C7A0", "#B89868", "#8C8F90", "#E3D6B8", "#A9714B", "#C7B288", "#6F7477"];
 const BED_THICKNESSES = [46, 22, 30, 64, 16, 38, 14, 52];
 const FAULT_THROW = 84;
@@ -102,7 +105,7 @@ function drawTalus(context: Context, generateGaussian: () => number): void {
 
 function drawPanorama(): HTMLCanvasElement {
   const canvas = Object.assign(document.createElement("canvas"), { width: SIZE, height: SIZE });
-  const context = canvas.getContext("2d") as Context;
+  const context = canvas.getContext("2d", SOFTWARE_CANVAS) as Context;
   const generateGaussian = createGaussianGenerator(7);
 
   const sky = context.createLinearGradient(0, 0, 0, 800);

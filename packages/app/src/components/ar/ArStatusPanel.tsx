@@ -16,7 +16,7 @@ interface ArStatus {
   stationId?: string;
 }
 
-/** Describes the focused station if there is one, and otherwise the nearest. */
+/** Describes a reached station, else the focused one, else the nearest. */
 function describeScene(scene: ArScene | null, accuracyM: number, lengthUnit: LengthUnit): ArStatus {
   if (!scene) {
     return {
@@ -25,14 +25,18 @@ function describeScene(scene: ArScene | null, accuracyM: number, lengthUnit: Len
       message: "Stations appear with the first GPS fix. An open sky helps.",
     };
   }
-  const target = scene.focusedTarget ?? scene.nearestTarget;
-  if (!target || !scene.nearestTarget) {
+  const { focusedTarget, nearestTarget } = scene;
+  if (!nearestTarget) {
     return {
       icon: "location-outline",
       title: "No stations to show",
       message: "No station in this project has a position yet.",
     };
   }
+  const target =
+    [focusedTarget, nearestTarget].find((candidate) => candidate?.isReached) ??
+    focusedTarget ??
+    nearestTarget;
   const { station } = target;
   if (target.isReached) {
     const accuracy = formatAltitude(accuracyM, lengthUnit);
@@ -45,18 +49,17 @@ function describeScene(scene: ArScene | null, accuracyM: number, lengthUnit: Len
     };
   }
   if (scene.inRangeTargets.length === 0) {
-    const nearest = scene.nearestTarget;
     return {
       icon: "trail-sign-outline",
       title: `No stations within ${AR_RANGE_LABELS[lengthUnit]}`,
-      message: `The nearest is ${nearest.station.code}: ${formatTargetRoute(nearest, lengthUnit)}`,
+      message: `The nearest is ${nearestTarget.station.code}: ${formatTargetRoute(nearestTarget, lengthUnit)}`,
     };
   }
   const route = formatTargetRoute(target, lengthUnit);
   return {
     icon: "navigate-outline",
     title: formatStationTitle(station),
-    message: scene.focusedTarget ? route : `Nearest · ${route}`,
+    message: focusedTarget ? route : `Nearest · ${route}`,
     stationId: station.id,
   };
 }

@@ -2,7 +2,7 @@ import { formatDistance, type ArMarker, type Point } from "@pendage/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { useSettings } from "../../stores/settingsStore";
 import { FLOATING_SHADOW, RADIUS, SPACE, useAppTheme } from "../../theme";
 import { Icon, LAYOUT, Text, Touchable } from "../ui";
@@ -20,10 +20,11 @@ export function EdgeArrow({ target, markers, size, isFocused }: StationMarkerPro
   const lengthUnit = useSettings((settings) => settings.lengthUnit);
   const { id, code } = target.station;
   const { style: positionStyle } = useMarkerPoint(markers, id, selectArrowBox);
-  const rotationStyle = useAnimatedStyle(() => {
+  const angle = useDerivedValue(() => {
     const marker = markers.get()[id];
-    return { transform: [{ rotate: `${marker?.kind === "arrow" ? marker.angle : 0}deg` }] };
+    return marker?.kind === "arrow" ? Math.round(marker.angle) : 0;
   });
+  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
   const textProps = {
     variant: "badge",
     numberOfLines: 1,

@@ -14,6 +14,7 @@ import { SAMPLE_TRANSITION } from "./useMarkerPoint";
 
 export const HEADING_TAPE_HEIGHT = 36;
 
+const MIN_HEADING_CHANGE = 0.05;
 const TICK_STEP = 15;
 const TICK_WIDTH = 60;
 /** The ticks repeat this far beyond north on both sides, to fill half a screen. */
@@ -36,12 +37,13 @@ export const HeadingTape = memo(function HeadingTape({
     () => heading.get(),
     (next) => {
       if (next === null) return;
-      const crossesNorth = Math.abs(next - displayedHeading.get()) > 180;
+      const change = Math.abs(next - displayedHeading.get());
+      if (change < MIN_HEADING_CHANGE) return;
+      const crossesNorth = change > 180;
       displayedHeading.set(crossesNorth ? next : withTiming(next, SAMPLE_TRANSITION));
     },
   );
   const slideStyle = useAnimatedStyle(() => ({
-    opacity: heading.get() === null ? 0 : 1,
     transform: [
       { translateX: -((displayedHeading.get() + OVERSCAN) / TICK_STEP + 0.5) * TICK_WIDTH },
     ],

@@ -14,6 +14,9 @@ import type { ArMarkers } from "./useArTracking";
 /** Two sensor intervals: the display fills the frames between samples. */
 export const SAMPLE_TRANSITION = { duration: 80, easing: Easing.linear };
 
+/** In points. A phone at rest starts no animation. */
+const MIN_MOVE_DISTANCE = 0.25;
+
 /** Far outside the clipped overlay, where a hidden view takes no touch. */
 const HIDDEN_POINT = { x: -2000, y: -2000 };
 
@@ -39,12 +42,9 @@ export function useMarkerPoint(
       return marker ? selectPoint(marker) : null;
     },
     (target) => {
-      if (target) {
-        const next = { x: target.x, y: target.y };
-        point.set(isVisible.get() ? withTiming(next, SAMPLE_TRANSITION) : next);
-      } else if (isVisible.get()) {
-        point.set({ ...HIDDEN_POINT });
-      }
+      const { x, y } = target ?? HIDDEN_POINT;
+      if (Math.hypot(x - point.get().x, y - point.get().y) < MIN_MOVE_DISTANCE) return;
+      point.set(target && isVisible.get() ? withTiming({ x, y }, SAMPLE_TRANSITION) : { x, y });
       isVisible.set(target !== null);
     },
   );
