@@ -21,10 +21,6 @@ const mapPreferencesSchema = z.object({
 
 export const useMapPreferences = createPersistedStore("mapPreferences", mapPreferencesSchema);
 
-export function getLayerCatalog(): LayerCatalog {
-  return buildLayerCatalog(useMapPreferences.getState());
-}
-
 export function useLayerCatalog(): LayerCatalog {
   const customLayers = useMapPreferences((state) => state.customLayers);
   const templateOverrides = useMapPreferences((state) => state.templateOverrides);

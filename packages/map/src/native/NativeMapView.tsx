@@ -34,17 +34,24 @@ export function NativeMapView({
   ref,
 }: MapViewProps): ReactNode {
   const cameraRef = useRef<CameraRef>(null);
-  const [initialViewState, setInitialViewState] = useState(() => convertCamera(initialCamera));
+  const isLoaded = useRef(false);
+  const pendingCamera = useRef<MapCamera>(null);
+  const [initialViewState] = useState(() => convertCamera(initialCamera));
   const { rootStyle, sourceGroups } = useMemo(() => splitMapStyle(mapStyle), [mapStyle]);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera) {
-      const viewState = convertCamera(camera);
-      // The map mounts its children after its first layout.
-      if (!cameraRef.current) setInitialViewState(viewState);
-      else cameraRef.current.easeTo({ ...viewState, duration: CAMERA_MOVE_DURATION_MS });
-    },
-  }));
+  function moveCamera(camera: MapCamera): void {
+    // The native camera ignores a move until its map has loaded.
+    pendingCamera.current = isLoaded.current ? null : camera;
+    if (!isLoaded.current) return;
+    cameraRef.current?.easeTo({ ...convertCamera(camera), duration: CAMERA_MOVE_DURATION_MS });
+  }
+
+  function handleStyleLoad(): void {
+    isLoaded.current = true;
+    if (pendingCamera.current) moveCamera(pendingCamera.current);
+  }
+
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   const handleStationPress = useCallback(
     (event: NativeSyntheticEvent<PressEventWithFeatures>) => {
@@ -69,6 +76,7 @@ export function NativeMapView({
       onPress={({ nativeEvent: { lngLat } }) =>
         onPress({ point: { lat: lngLat[1], lon: wrapLongitude(lngLat[0]) }, stationFeatures: [] })
       }
+      onDidFinishLoadingStyle={handleStyleLoad}
       onRegionDidChange={({ nativeEvent: { center, zoom, bearing } }) =>
         onCameraChange({
           lat: center[1],
