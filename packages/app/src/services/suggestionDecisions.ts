@@ -38,14 +38,10 @@ export function recordDecision(
   decision: AiLabel["decision"],
 ): void {
   if (decision === "accepted") applySuggestion(database, photo.stationId, suggestion);
-  // A station has one rock type, so accepting a rock withdraws the earlier acceptance.
-  const replacesAcceptedRock = decision === "accepted" && suggestion.category === "rock";
-  const aiLabels = photo.aiLabels.map((label) => {
-    if (label.category !== suggestion.category) return label;
-    if (label.label === suggestion.label) return { ...label, decision };
-    return replacesAcceptedRock && label.decision === "accepted"
-      ? { ...label, decision: null }
-      : label;
-  });
+  const aiLabels = photo.aiLabels.map((label) =>
+    label.category === suggestion.category && label.label === suggestion.label
+      ? { ...label, decision }
+      : label,
+  );
   updatePhoto(database, photo.id, { aiLabels });
 }

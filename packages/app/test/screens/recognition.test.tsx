@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { listFossils } from "../../src/db/fossilRepository";
 import { insertMineral, listMinerals } from "../../src/db/mineralRepository";
 import { findPhoto } from "../../src/db/photoRepository";
@@ -93,7 +93,7 @@ describe("suggestions", () => {
     expect(readStation()?.rockType).toBe("limestone");
   });
 
-  test("accepting a second rock withdraws the first", async () => {
+  test("an accepted rock is offered again after it is replaced", async () => {
     const { user } = await renderSuggestions();
     await user.press(getButton("Accept Limestone"));
     await user.press(getButton("Accept Granite"));
@@ -150,6 +150,15 @@ describe("dictation", () => {
     const { user, readNotes } = await renderDictation();
     await user.press(getButton("Insert"));
     expect(readNotes()).toBe("Quarry face. Beds thin upward.");
+  });
+
+  test("Insert puts the text at the cursor", async () => {
+    const { user, readNotes } = await renderDictation({ phrase: "north" });
+    const notesInput = screen.getByDisplayValue("Quarry face.");
+    fireEvent(notesInput, "focus");
+    fireEvent(notesInput, "selectionChange", { nativeEvent: { selection: { start: 7, end: 7 } } });
+    await user.press(getButton("Insert"));
+    expect(readNotes()).toBe("Quarry north face.");
   });
 
   test("Insert releases the microphone", async () => {

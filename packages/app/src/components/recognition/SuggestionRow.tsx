@@ -19,16 +19,16 @@ export function SuggestionRow({ suggestion, onAnswer }: SuggestionRowProps): Rea
   const { label, category, decision } = suggestion;
   const isRejected = decision === "rejected";
   return (
-    <View style={[LAYOUT.row, styles.row]}>
+    <View style={[LAYOUT.wrappingRow, styles.row]}>
       <Text
         variant="strong"
         color={isRejected ? "onSurfaceVariant" : "onSurface"}
-        style={[LAYOUT.fill, isRejected && styles.rejected]}
+        style={[LAYOUT.grow, isRejected && styles.rejected]}
       >
         {label}
       </Text>
       {decision === null && (
-        <>
+        <View style={LAYOUT.row}>
           <IconButton
             icon="close"
             color="onSurfaceVariant"
@@ -41,7 +41,7 @@ export function SuggestionRow({ suggestion, onAnswer }: SuggestionRowProps): Rea
             accessibilityLabel={`Accept ${label}`}
             onPress={() => onAnswer("accepted")}
           />
-        </>
+        </View>
       )}
       {decision === "accepted" && (
         <Badge tone="success" icon="checkmark-circle" label={ACCEPTED_LABELS[category]} />
@@ -58,7 +58,15 @@ export function SuggestionRow({ suggestion, onAnswer }: SuggestionRowProps): Rea
   );
 }
 
+// The buttons wrap under a long name, so that large text never splits a word.
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE + SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.md },
+  row: {
+    alignContent: "center",
+    justifyContent: "flex-end",
+    rowGap: 0,
+    minHeight: MIN_TOUCH_SIZE + SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.md,
+  },
   rejected: { textDecorationLine: "line-through" },
 });

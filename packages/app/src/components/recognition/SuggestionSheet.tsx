@@ -37,6 +37,13 @@ export function SuggestionSheet({ photo, station, onClose }: SuggestionSheetProp
     isRuledOutByHcl(label, hclTest),
   ).length;
 
+  /** An accepted rock is offered again once the station's rock type has changed. */
+  function getCurrentDecision({ label, decision }: AiLabel): AiLabel["decision"] {
+    const isSuperseded =
+      category === "rock" && decision === "accepted" && label !== currentRockName;
+    return isSuperseded ? null : decision;
+  }
+
   function saveDecision(suggestion: AiLabel, decision: AiLabel["decision"]): void {
     write((database) => recordDecision(database, photo, suggestion, decision));
     setReplacement(null);
@@ -80,15 +87,15 @@ export function SuggestionSheet({ photo, station, onClose }: SuggestionSheetProp
         {selectSuggestions(photo.aiLabels, category, hclTest).map((suggestion) => (
           <SuggestionRow
             key={suggestion.label}
-            suggestion={suggestion}
+            suggestion={{ ...suggestion, decision: getCurrentDecision(suggestion) }}
             onAnswer={(decision) => answerSuggestion(suggestion, decision)}
           />
         ))}
       </ListCard>
-      {hclTest && ruledOutCount > 0 && (
+      {hclTest && (
         <Notice
           icon="flask-outline"
-          message={`Your HCl result (${HCL_LABELS[hclTest].toLowerCase()}) ruled out ${formatCount(ruledOutCount, "name")}.`}
+          message={`Your HCl result (${HCL_LABELS[hclTest].toLowerCase()}) ruled out ${ruledOutCount === 0 ? "nothing" : formatCount(ruledOutCount, "name")}.`}
         />
       )}
       <Text variant="caption" color="onSurfaceVariant">
