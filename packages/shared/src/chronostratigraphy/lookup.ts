@@ -48,15 +48,6 @@ export function findChronoUnitsAtAge(ageMa: number): ChronoUnit[] {
   );
 }
 
-/** Finds the lowest-ranked unit that contains every unit of `units`. */
-function findCommonUnit(units: readonly ChronoUnit[]): ChronoUnit | null {
-  const [firstLineage = [], ...otherLineages] = units.map(getChronoLineage);
-  const commonUnits = firstLineage.filter((unit) =>
-    otherLineages.every((lineage) => lineage.includes(unit)),
-  );
-  return commonUnits.at(-1) ?? null;
-}
-
 /** Returns the chart boundary closest to `ageMa`, or `ageMa` when none is within the tolerance. */
 function snapToBoundary(ageMa: number): number {
   const closestMa = CHRONO_UNITS.map((unit) => unit.startMa).reduce((bestMa, boundaryMa) =>
@@ -79,21 +70,8 @@ export function findChronoUnitForRange(range: AgeRange): ChronoUnit | null {
   );
 }
 
-/**
- * Finds the unit that a map legend names, as in "Marnes (Toarcien)". Several names give the unit
- * that contains them all: "Bajocien-Bathonien" is the Middle Jurassic.
- */
-export function findChronoUnitInText(text: string): ChronoUnit | null {
-  const words = ` ${normalizeSearchText(text).replace(/[^a-z0-9]+/g, " ")} `;
-  const namedUnits = CHRONO_UNITS.filter((unit) =>
-    getNames(unit).some((name) => words.includes(` ${name} `)),
-  );
-  const ancestors = new Set(namedUnits.flatMap((unit) => getChronoLineage(unit).slice(0, -1)));
-  return findCommonUnit(namedUnits.filter((unit) => !ancestors.has(unit)));
-}
-
 /** Parses "168", "168,5 Ma", "12 ka" or "2.7 Ga" to millions of years. */
-export function parseAgeMa(text: string): number | null {
+function parseAgeMa(text: string): number | null {
   const [, numberText = "", unitText = ""] = /^~?(.*?)(ka|ma|ga)?$/is.exec(text.trim()) ?? [];
   const value = parseDecimal(numberText);
   if (value === null) return null;

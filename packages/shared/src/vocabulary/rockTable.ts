@@ -11,11 +11,11 @@ export const ROCK_FAMILIES = [
 export type RockFamily = (typeof ROCK_FAMILIES)[number];
 
 export const ROCK_FAMILY_LABELS: Record<RockFamily, string> = {
-  clastic: "Clastic sedimentary",
-  carbonate: "Carbonate sedimentary",
-  chemical: "Chemical and organic",
-  plutonic: "Intrusive igneous",
-  volcanic: "Volcanic",
+  clastic: "Clastic rock",
+  carbonate: "Carbonate rock",
+  chemical: "Chemical, organic",
+  plutonic: "Intrusive rock",
+  volcanic: "Volcanic rock",
   metamorphic: "Metamorphic",
   tectonic: "Fault rock or vein",
   unconsolidated: "Unconsolidated",

@@ -68,7 +68,7 @@ export function EditableRow({ item, index, isLast, onRename }: EditableRowProps)
         <Text weight="medium" style={LAYOUT.shrink}>
           {label}
         </Text>
-        <Icon name="pencil-outline" size={14} color="onSurfaceVariant" />
+        <Icon name="create-outline" size={16} color="onSurfaceVariant" />
       </Touchable>
       <IconButton
         icon="arrow-up"

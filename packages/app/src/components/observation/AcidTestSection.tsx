@@ -10,7 +10,9 @@ import { updateStation } from "../../db/stationRepository";
 import { useWrite } from "../../hooks/useWrite";
 import { Section, SegmentedControl, Text } from "../ui";
 
-const OPTIONS = HCL_RESULTS.map((value) => ({ value, label: HCL_LABELS[value] }));
+/** One word a segment, so that the four fit with large text. */
+const SEGMENT_LABELS = { ...HCL_LABELS, powder: "Powdered" };
+const OPTIONS = HCL_RESULTS.map((value) => ({ value, label: SEGMENT_LABELS[value] }));
 
 interface AcidTestSectionProps {
   stationId: string;

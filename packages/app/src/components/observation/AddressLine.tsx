@@ -20,7 +20,7 @@ export function AddressLine({ stationId }: { stationId: string }): ReactElement 
         <Text variant="caption" color="onSurfaceVariant" style={LAYOUT.shrink}>
           {address || "Add an address"}
         </Text>
-        <Icon name="pencil-outline" size={14} color="onSurfaceVariant" />
+        <Icon name="create-outline" size={16} color="onSurfaceVariant" />
       </Touchable>
       {isEditing && (
         <AddressSheet stationId={stationId} address={address} onClose={() => setIsEditing(false)} />

@@ -59,7 +59,7 @@ export function MineralsSection({ stationId, rockFamily }: MineralsSectionProps)
       {totalAbundance > 100 && (
         <Notice
           tone="warning"
-          message={`The minerals add up to ${totalAbundance}%. Tap one to adjust it.`}
+          message={`These add up to ${totalAbundance}%, more than the whole rock.`}
         />
       )}
       {sheet && (

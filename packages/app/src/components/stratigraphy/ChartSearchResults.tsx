@@ -1,8 +1,8 @@
 import { searchChronoUnits, type ChronoUnit } from "@pendage/shared";
 import type { ReactElement } from "react";
+import { EmptyState } from "../ui";
 import { ChartList } from "./ChartList";
 import { ChronoUnitRow } from "./ChronoUnitRow";
-import { EmptyState } from "../ui";
 
 interface ChartSearchResultsProps {
   query: string;

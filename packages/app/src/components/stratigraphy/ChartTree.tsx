@@ -13,7 +13,7 @@ import { ChronoUnitRow } from "./ChronoUnitRow";
 /** With no selection the tree opens down to the Phanerozoic periods. */
 const DEFAULT_EXPANDED_IDS = ["Phanerozoic", "Cenozoic", "Mesozoic", "Paleozoic", "Precambrian"];
 /** The height of the rows that stay visible above the selected unit when the tree opens. */
-const SCROLL_CONTEXT_HEIGHT = 220;
+const SCROLL_CONTEXT_HEIGHT = 162;
 
 interface ChartTreeProps {
   selectedUnit: ChronoUnit | null;
@@ -61,7 +61,6 @@ export function ChartTree({ selectedUnit, onSelect }: ChartTreeProps): ReactElem
           <ChronoUnitRow
             unit={unit}
             isSelected={unit === selectedUnit}
-            showsDetails={unit === selectedUnit}
             onSelect={() => selectUnit(unit)}
             expansion={
               getChronoChildren(unit.id).length > 0

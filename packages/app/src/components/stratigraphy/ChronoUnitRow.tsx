@@ -2,7 +2,6 @@ import {
   CHRONO_RANK_LABELS,
   formatAgeRange,
   formatStartAge,
-  getChronoUnit,
   selectTextColor,
   type ChronoUnit,
 } from "@pendage/shared";
@@ -14,17 +13,16 @@ import { Icon, LAYOUT, Text, Touchable } from "../ui";
 interface ChronoUnitRowProps {
   unit: ChronoUnit;
   isSelected: boolean;
-  /** Adds the rank, the parent, the French name and the age of the base. */
-  showsDetails: boolean;
+  /** Adds the rank, the French name and the age of the base. */
+  showsDetails?: boolean;
   onSelect: () => void;
   /** Absent when the row has no children to show. */
   expansion?: { isExpanded: boolean; onToggle: () => void };
 }
 
 function formatDetails(unit: ChronoUnit): string {
-  const parent = getChronoUnit(unit.parentId);
-  const rank = CHRONO_RANK_LABELS[unit.rank] + (parent ? ` of the ${parent.name}` : "");
-  return `${rank}\n${unit.nameFr} · base at ${formatStartAge(unit)}`;
+  const unbrokenBase = `base ${formatStartAge(unit)}`.replaceAll(" ", "\u00a0");
+  return `${CHRONO_RANK_LABELS[unit.rank]} · ${unit.nameFr} · ${unbrokenBase}`;
 }
 
 /** One unit on its chart colour. */
