@@ -74,7 +74,7 @@ export function CompassActions(props: CompassActionsProps): ReactElement {
             color="onSurfaceVariant"
             style={[LAYOUT.fill, LAYOUT.centeredText]}
           >
-            It locked more than once. Save the one on the rock.
+            Which one was on the rock?
           </Text>
         ) : (
           <Button
