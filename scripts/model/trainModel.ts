@@ -4,6 +4,7 @@ import path from "node:path";
 import { MODEL_INPUT_SIZE, SPECIMEN_CATEGORIES, SPECIMEN_CLASSES } from "@pendage/shared";
 import { readBackboneLayers } from "./backboneWeights";
 import type { LinearUnit } from "./linearAlgebra";
+import { formatPercentage } from "./metrics";
 import { MODEL_DIRECTORY, MODEL_PATH } from "./paths";
 import { listScaleSamples } from "./scaleDataset";
 import { addScaleFeatureMaps, extractScaleFeatures } from "./scaleFeatures";
@@ -13,7 +14,7 @@ import { listSpecimens } from "./specimens";
 import { Graph, createDenseLayer, type Convolution } from "./tflite/Graph";
 import { serializeGraph } from "./tflite/serializeGraph";
 import { trainClassifier } from "./trainClassifier";
-import { calibrateScaleHead, trainScaleHead } from "./trainScaleHead";
+import { calibrateScaleHead, measureDetectionRate, trainScaleHead } from "./trainScaleHead";
 
 /** Shown in Settings. Increase it whenever the weights change. */
 const MODEL_VERSION = "1.0";
@@ -21,10 +22,15 @@ const MODEL_VERSION = "1.0";
 async function buildScaleHead(layers: Convolution[]): Promise<ScaleHead> {
   const samples = await extractScaleFeatures(listScaleSamples(), layers);
   const head = await trainScaleHead(samples.filter(({ sample }) => !sample.isValidation));
-  return calibrateScaleHead(
-    head,
-    samples.filter(({ sample }) => sample.isValidation),
+  const validationSamples = samples.filter(({ sample }) => sample.isValidation);
+  const calibratedHead = await calibrateScaleHead(head, validationSamples);
+
+  const realScales = samples.filter(
+    ({ sample }) => sample.hasScale && sample.compositeSeed === null,
   );
+  const recall = await measureDetectionRate(calibratedHead, realScales);
+  console.log(`Validation recall on ${realScales.length} real scales: ${formatPercentage(recall)}`);
+  return calibratedHead;
 }
 
 async function buildClassifiers(layers: Convolution[]): Promise<LinearUnit[][]> {

@@ -1,4 +1,5 @@
 import { fitStandardizer, foldStandardizer, standardizeRow } from "./linearAlgebra";
+import { computeShare } from "./metrics";
 import { Random } from "./Random";
 import { CELL_COUNT, GRID_SIZE, type ScaleFeatures } from "./scaleFeatures";
 import {
@@ -101,4 +102,15 @@ export async function calibrateScaleHead(
   negativeLogits.sort((first, second) => second - first);
   const threshold = negativeLogits[Math.floor(negativeLogits.length * FALSE_POSITIVE_RATE)] ?? NaN;
   return { ...head, outputUnit: { ...head.outputUnit, bias: head.outputUnit.bias - threshold } };
+}
+
+/** Returns the share of `samples` that `head` scores at 0.5 or more. */
+export async function measureDetectionRate(
+  head: ScaleHead,
+  samples: ScaleFeatures[],
+): Promise<number> {
+  const scoreCells = await compileScaleHead(head);
+  const logits: number[] = [];
+  for (const features of samples) logits.push((await scoreCells(features)).imageLogit);
+  return computeShare(logits, (logit) => logit >= 0);
 }

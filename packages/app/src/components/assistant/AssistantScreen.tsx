@@ -112,7 +112,7 @@ export function AssistantScreen({ stationId, kind }: AssistantScreenProps): Reac
   const photo = source.photos.find(({ id }) => id === photoId);
   const summary = `${formatCount(selectedFields.length, "field")}${photo ? " and 1 photo" : ""}`;
   const confirmLabel = state.phase === "failed" ? "Try again" : "Confirm";
-  const onlineLabel = isSending ? "Waiting for a reply" : confirmLabel;
+  const onlineLabel = isSending ? "Waiting…" : confirmLabel;
   return (
     <Screen
       // A new key scrolls back to the top, where the failure is shown.

@@ -1,9 +1,10 @@
 import type { Photo } from "@pendage/shared";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { updatePhoto } from "../../db/photoRepository";
 import { useWrite } from "../../hooks/useWrite";
-import { SPACE } from "../../theme";
-import { Badge, LAYOUT, Touchable } from "../ui";
+import { RADIUS, SPACE, useAppTheme } from "../../theme";
+import { Icon, LAYOUT, Text, Touchable } from "../ui";
 
 /** Extends the 24-point pill to a 48-point touch target. */
 const HIT_SLOP = { top: SPACE.md, bottom: SPACE.md };
@@ -14,6 +15,7 @@ interface ScaleBadgeProps {
 
 /** Shown only after a check that found no scale, until the user dismisses it. */
 export function ScaleBadge({ photo }: ScaleBadgeProps): ReactElement | null {
+  const { colors } = useAppTheme();
   const write = useWrite();
   if (photo.hasScale !== false || photo.isScaleWarningDismissed) return null;
   return (
@@ -23,9 +25,25 @@ export function ScaleBadge({ photo }: ScaleBadgeProps): ReactElement | null {
       onPress={() =>
         write((database) => updatePhoto(database, photo.id, { isScaleWarningDismissed: true }))
       }
-      style={LAYOUT.shrink}
+      style={[styles.pill, { backgroundColor: colors.warningContainer }]}
     >
-      <Badge tone="warning" icon="close" label="No scale" />
+      <Text variant="badge" color="warning" maxFontSizeMultiplier={1.2} style={LAYOUT.shrink}>
+        No scale
+      </Text>
+      <Icon name="close" size={12} color="warning" />
     </Touchable>
   );
 }
+
+// Narrower than Badge, so that it fits a thumbnail on a 320-point screen.
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 1,
+    padding: SPACE.xs,
+    paddingLeft: 6,
+    borderRadius: RADIUS.small,
+  },
+});
