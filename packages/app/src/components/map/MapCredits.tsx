@@ -6,6 +6,8 @@ import { showToast } from "../../stores/toastStore";
 import { RADIUS, SPACE, useAppTheme } from "../../theme";
 import { Button, Card, Sheet, Text, Touchable } from "../ui";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface MapCreditsProps {
   layers: readonly MapLayer[];
   viewport: MapViewport;
@@ -32,7 +34,7 @@ export function MapCredits({ layers, viewport }: MapCreditsProps): ReactElement 
         style={[styles.line, { backgroundColor: colors.surface }]}
       >
         <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.text}>
-          {creditLine}
+          {creditLine.replaceAll("© ", `©${NO_BREAK_SPACE}`)}
         </Text>
       </Touchable>
       {isOpen && (
