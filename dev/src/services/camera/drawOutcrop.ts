@@ -5,7 +5,7 @@ export const PANORAMA_SPAN = 90;
 const SIZE = 2048;
 
 /** Keeps a canvas on the CPU, which is much faster than the emulated GPU of a headless browser. */
-export const SOFTWARE_CANVAS = { willReadFrequently: true };
+export const SOFTWARE_CANVAS: CanvasRenderingContext2DSettings = { willReadFrequently: true };
 
 const BED_COLORS = ["#D9C7A0", "#B89868", "#8C8F90", "#E3D6B8", "#A9714B", "#C7B288", "#6F7477"];
 const BED_THICKNESSES = [46, 22, 30, 64, 16, 38, 14, 52];

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const ANNOTATION_VERSION = 1;
+const ANNOTATION_VERSION = 1;
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
 const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);

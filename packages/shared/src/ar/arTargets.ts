@@ -3,7 +3,7 @@ import { computeBearing, computeDistance, hasCoordinates, type Coordinates } fro
 import { convertLineToVector, type Vector3 } from "../orientation";
 import type { Station } from "../schemas";
 
-export const AR_RANGE_M = 2000;
+const AR_RANGE_M = 2000;
 /** At least 2,210 m of latitude. */
 const RANGE_BOX_DEGREES = 0.02;
 /** Bounds the number of mounted views. A screen has room for about 15 labels at once. */

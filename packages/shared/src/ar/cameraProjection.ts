@@ -3,7 +3,7 @@ import { normalizeAzimuth, toDegrees, toRadians } from "../common";
 import { computeDotProduct, type DeviceFrame, type Vector3 } from "../orientation";
 
 /** A typical main lens, in degrees along the long side. expo-camera does not report its own. */
-export const CAMERA_FIELD_OF_VIEW = 65;
+const CAMERA_FIELD_OF_VIEW = 65;
 const SENSOR_ASPECT_RATIO = 4 / 3;
 
 /** Returns the focal length, in points, of a portrait feed that is cropped to fill `viewport`. */

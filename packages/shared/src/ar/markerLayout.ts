@@ -9,7 +9,8 @@ const MAX_ARROW_COUNT = 4;
 
 /** Offsets from a marker's preferred position, in marker heights, in order of preference. */
 const LABEL_ROW_OFFSETS = [0, -1, -2, -3, -4, 2, 3, 4, 5];
-const ARROW_ROW_OFFSETS = [0, 1, -1, 2, -2, 3, -3];
+/** Arrows prefer the rows under the horizon, where they cover no anchor. */
+const ARROW_ROW_OFFSETS = [1, 2, 3, 0, -1, -2, -3];
 
 /** `x` and `y` are the top left corner. */
 export type Rectangle = Point & Size;

@@ -11,16 +11,15 @@ import {
 import { Fragment, useMemo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { listArStations } from "../../db/arStationRepository";
-import { useCurrentPosition } from "../../hooks/useCurrentPosition";
 import { useDeclination } from "../../hooks/useDeclination";
 import { useIsScreenActive } from "../../hooks/useIsScreenActive";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { useQuery } from "../../hooks/useQuery";
 import { useServices } from "../../providers/ServicesContext";
-import { requestLocationAccess } from "../../services/requestLocationAccess";
+import type { PositionFix } from "../../services/LocationSource";
 import { useSettings } from "../../stores/settingsStore";
 import { MIN_TOUCH_SIZE, SPACE } from "../../theme";
-import { Button, EmptyState, Screen } from "../ui";
+import { Screen } from "../ui";
 import { AR_RANGE_LABELS } from "./arLabels";
 import { ArStatusPanel } from "./ArStatusPanel";
 import { BearingList } from "./BearingList";
@@ -54,20 +53,25 @@ function formatSceneSummary({ inRangeTargets }: ArScene, lengthUnit: LengthUnit)
     : summary;
 }
 
-interface ArViewProps {
+export interface ArViewProps {
   projectId: string;
   focusedStationId?: string;
+  /** Null before the first fix. */
+  fix: PositionFix | null;
   onCameraError: (error: Error) => void;
 }
 
 /** Renders once per GPS fix. Label motion is driven by shared values. */
-export function ArView({ projectId, focusedStationId, onCameraError }: ArViewProps): ReactElement {
-  const services = useServices();
-  const { CameraPreview } = services;
+export function ArView({
+  projectId,
+  focusedStationId,
+  fix,
+  onCameraError,
+}: ArViewProps): ReactElement {
+  const { CameraPreview } = useServices();
   const isScreenActive = useIsScreenActive();
   const lengthUnit = useSettings((settings) => settings.lengthUnit);
   const stations = useQuery(listArStations, projectId);
-  const { status: locationStatus, fix } = useCurrentPosition();
   const scene = useMemo(
     () => fix && computeArScene(stations, fix, focusedStationId),
     [stations, fix, focusedStationId],
@@ -83,22 +87,6 @@ export function ArView({ projectId, focusedStationId, onCameraError }: ArViewPro
     markers,
     heading,
   } = useArTracking(targets, layout, declination);
-
-  if (locationStatus !== "located" && locationStatus !== "searching") {
-    return (
-      <Screen title={AR_TITLE}>
-        <EmptyState
-          illustration="map"
-          title={
-            locationStatus === "disabled" ? "Location is switched off" : "Location access is off"
-          }
-          message="Pendage needs your position to point at your stations. Allow it in your phone’s Settings."
-        >
-          <Button label="Turn on location" onPress={() => void requestLocationAccess(services)} />
-        </EmptyState>
-      </Screen>
-    );
-  }
 
   const screenProps = {
     title: AR_TITLE,

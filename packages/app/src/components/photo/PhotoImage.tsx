@@ -4,7 +4,9 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../providers/ServicesContext";
 import { SPACE, useAppTheme } from "../../theme";
-import { EmptyState, Icon, LAYOUT, Text } from "../ui";
+import { Icon, LAYOUT, Text } from "../ui";
+
+const MESSAGE_PROPS = { maxFontSizeMultiplier: 1.2, style: LAYOUT.centeredText };
 
 interface PhotoImageProps {
   photo: Pick<Photo, "filePath" | "thumbnailPath">;
@@ -26,24 +28,18 @@ export function PhotoImage({ photo, resolution }: PhotoImageProps): ReactElement
       <View
         style={[StyleSheet.absoluteFill, styles.placeholder, { backgroundColor: colors.surface }]}
       >
-        {isOriginal ? (
-          <EmptyState
-            illustration="camera"
-            title="This image cannot be opened"
-            message="Its file is missing or damaged. Restoring a backup that holds it brings it back."
-          />
-        ) : (
-          <>
-            <Icon name="image-outline" color="onSurfaceVariant" />
-            <Text
-              variant="badge"
-              color="onSurfaceVariant"
-              maxFontSizeMultiplier={1.2}
-              style={LAYOUT.centeredText}
-            >
-              File missing
-            </Text>
-          </>
+        <Icon name="image-outline" size={isOriginal ? 48 : 22} color="onSurfaceVariant" />
+        <Text
+          variant={isOriginal ? "strong" : "badge"}
+          color={isOriginal ? "onSurface" : "onSurfaceVariant"}
+          {...MESSAGE_PROPS}
+        >
+          {isOriginal ? "This image cannot be opened" : "File missing"}
+        </Text>
+        {isOriginal && (
+          <Text variant="caption" color="onSurfaceVariant" {...MESSAGE_PROPS}>
+            Its file is missing or damaged. Restoring a backup that holds it brings it back.
+          </Text>
         )}
       </View>
     );
@@ -65,5 +61,5 @@ export function PhotoImage({ photo, resolution }: PhotoImageProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  placeholder: { alignItems: "center", justifyContent: "center", gap: SPACE.xs },
+  placeholder: { alignItems: "center", justifyContent: "center", gap: SPACE.xs, padding: SPACE.sm },
 });

@@ -41,7 +41,7 @@ export function Viewfinder({ isActive, ...previewProps }: ViewfinderProps): Reac
           {containerSize && (
             <View style={[styles.frame, computeContainedSize(SENSOR_SHAPE, containerSize)]}>
               {isActive && <CameraPreview {...previewProps} zoom={zoom} />}
-              <Badge icon="resize-outline" label="Include a coin, pen or hammer for scale" />
+              <Badge icon="resize-outline" label="Add a coin or hammer for scale" />
             </View>
           )}
         </View>
