@@ -12,17 +12,27 @@ interface SampleIds {
 
 const SHEET_ANIMATION_MS = 400;
 
-/** Runs in the page. Each element is scaled once, from the size that its style gives it. */
+/** Runs in the page. Each element is scaled once, up to its `maxFontSizeMultiplier`. */
 function scaleText(textScale: number) {
+  // react-native-web drops that prop, so it is read from the nearest component that received it.
+  function findMaxScale(element: HTMLElement) {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps.maxFontSizeMultiplier ?? Infinity;
+  }
+
   const elements = document.querySelectorAll<HTMLElement>(
     ".phone :is([dir=auto], input, textarea)",
   );
   for (const element of elements) {
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     if (element.dataset.isScaled || !fontFamily.startsWith("Inter")) continue;
+    const scale = Math.min(textScale, findMaxScale(element));
     element.dataset.isScaled = "true";
-    element.style.fontSize = `${parseFloat(fontSize) * textScale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * textScale}px`;
+    for (const target of [element, ...element.querySelectorAll("span")]) {
+      target.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      target.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
   }
 }
 

@@ -1,7 +1,10 @@
 import { computeGeomagneticField, type Settings } from "@pendage/shared";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { parse } from "papaparse";
 import * as compassModule from "../../src/components/compass/useCompass";
 import { listStationMeasurements } from "../../src/db/measurementRepository";
+import { listProjects } from "../../src/db/projectRepository";
 import type { StationChanges } from "../../src/db/stationRepository";
 import { updateSettings } from "../../src/stores/settingsStore";
 import { JURA_POSITION } from "../fakes/fakeLocationSource";
@@ -195,6 +198,22 @@ describe("declination", () => {
     expect(screen.getByLabelText("Dip direction 102°")).toBeOnTheScreen();
     await user.press(getButton("Save"));
     expect(listSaved()).toMatchObject([{ dipDir: expect.closeTo(102, 1), declinationApplied: 12 }]);
+  });
+
+  test("a manual +12° is added once in an export", async () => {
+    const { context, user, holdPhone } = await renderCompass({
+      settings: { declinationMode: "manual", manualDeclination: 12 },
+      sensor: { dipDir: 90 + getJuraDeclination() },
+    });
+    await holdPhone();
+    await user.press(getButton("Save"));
+    act(() => router.replace(`/export/${listProjects(context.notebook.database)[0].id}`));
+    await user.press(getButton("Export CSV"));
+    await advanceTime(1000);
+
+    const csv = await context.fileStore.readText(context.sharing.shareFile.mock.lastCall[0]);
+    const [row] = parse(csv, { header: true, dynamicTyping: true }).data;
+    expect(row.dip_direction).toBeCloseTo(102, 1);
   });
 
   test("a station with no position uses the current fix", async () => {

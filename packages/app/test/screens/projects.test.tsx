@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { insertMineral } from "../../src/db/mineralRepository";
 import { countProjectStations, listProjects } from "../../src/db/projectRepository";
@@ -60,6 +60,15 @@ describe("Home", () => {
     addListener.mockRestore();
   });
 
+  test("a card shows the project's ages, oldest first", async () => {
+    const context = createTestContext();
+    const project = context.createProject();
+    for (const chronoUnitId of ["Bajocian", "Norian"])
+      context.createStation(project.id, { chronoUnitId });
+    await renderApp(context);
+    expect(screen.getByLabelText("Ages: Norian, Bajocian")).toBeOnTheScreen();
+  });
+
   test("renaming updates the card", async () => {
     const context = createTestContext();
     context.createProject("Jura");
@@ -108,6 +117,24 @@ describe("station list", () => {
     await renderStationList();
     expect(screen.getByText("TODAY")).toBeOnTheScreen();
     expect(screen.getByText("YESTERDAY")).toBeOnTheScreen();
+  });
+
+  test("a row's tile has the chart colour of the station's age", async () => {
+    await renderStationList();
+    const tile = within(getButton(/^ST-002/)).getByTestId("station-tile");
+    expect(tile).toHaveStyle({ backgroundColor: "#A6DDE0" });
+  });
+
+  test.each([
+    ["Export", /^\/export\//],
+    ["Checklist", /^\/checklist$/],
+    ["Offline areas", /^\/offline-areas$/],
+    ["Settings", /^\/settings$/],
+  ])("the project menu opens %s", async (title, expectedPathname) => {
+    const { user, getPathname } = await renderStationList();
+    await user.press(getButton("Project menu"));
+    await user.press(getButton(title));
+    expect(getPathname()).toMatch(expectedPathname);
   });
 
   test("a row shows the bedding in the selected notation", async () => {

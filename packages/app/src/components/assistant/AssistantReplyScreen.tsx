@@ -1,8 +1,7 @@
 import { appendAssistantReply, type AssistantKind } from "@pendage/shared";
 import { useEffect, useState, type ReactElement } from "react";
 import { useStationText } from "../../hooks/useStationText";
-import { DiscardGuard } from "../measurement/DiscardGuard";
-import { Button, LAYOUT, Notice, Screen, TextField, navigateBack } from "../ui";
+import { Button, DiscardGuard, LAYOUT, navigateBack, Notice, Screen, TextField } from "../ui";
 
 interface AssistantReplyScreenProps {
   title: string;

@@ -16,6 +16,7 @@ import { useSettings } from "../../stores/settingsStore";
 import {
   Button,
   ChipGroup,
+  DiscardGuard,
   LAYOUT,
   MissingRecordScreen,
   Screen,
@@ -26,7 +27,6 @@ import {
 import { AttitudeFields } from "./AttitudeFields";
 import { AttitudePreview } from "./AttitudePreview";
 import { DescriptionChips } from "./DescriptionChips";
-import { DiscardGuard } from "./DiscardGuard";
 import { LastSavedRow } from "./LastSavedRow";
 import { StructureTypeChips } from "./StructureTypeChips";
 import { useAttitudeForm } from "./useAttitudeForm";

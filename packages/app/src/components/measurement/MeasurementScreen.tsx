@@ -31,6 +31,7 @@ import {
   Button,
   ChipGroup,
   ConfirmSheet,
+  DiscardGuard,
   IconButton,
   LAYOUT,
   MissingRecordScreen,
@@ -42,7 +43,6 @@ import {
 import { AttitudeFields } from "./AttitudeFields";
 import { AttitudePreview } from "./AttitudePreview";
 import { DescriptionChips } from "./DescriptionChips";
-import { DiscardGuard } from "./DiscardGuard";
 import { ProvenanceSection } from "./ProvenanceSection";
 import { StructureTypeChips } from "./StructureTypeChips";
 import { useAttitudeForm } from "./useAttitudeForm";

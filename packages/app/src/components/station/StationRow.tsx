@@ -33,7 +33,10 @@ function StationTile({ station }: { station: StationSummary }): ReactElement {
   const ageColor = getChronoUnit(station.chronoUnitId)?.colorHex;
   const symbolColor = ageColor && selectTextColor(ageColor);
   return (
-    <View style={[styles.tile, { backgroundColor: ageColor ?? colors.surfaceVariant }]}>
+    <View
+      testID="station-tile"
+      style={[styles.tile, { backgroundColor: ageColor ?? colors.surfaceVariant }]}
+    >
       {station.primaryAttitude ? (
         <StructureSymbol attitude={station.primaryAttitude} colorHex={symbolColor} />
       ) : (

@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
-import { ConfirmSheet } from "../ui";
+import { DiscardSheet } from "./DiscardSheet";
 
 /** Asks before any navigation, gesture or back button removes a screen that `hasChanges`. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
@@ -10,13 +10,8 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      title="Discard changes?"
-      message="What you typed here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />
   );
