@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { MapContainer } from "../../dev/src/services/mapView";
+import type { MapContainer } from "../../dev/src/services/MapContainer";
 import { expect, type Preview } from "./fixtures";
 
 export const SEOUL = { lat: 37.55, lon: 127 };

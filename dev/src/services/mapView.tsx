@@ -8,10 +8,8 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import { type ComponentType, type ReactElement, useEffect, useEffectEvent } from "react";
 import { useImperativeHandle, useRef, useState } from "react";
 import { useMapSimulation } from "../panel/mapSimulation";
+import type { MapContainer } from "./MapContainer";
 import { type MapResourceServices, registerMapProtocol, transformMapRequest } from "./mapResources";
-
-/** The container exposes its map, so that browser tests can ask what is drawn. */
-export type MapContainer = HTMLDivElement & { map?: MapLibreMap };
 
 function convertCamera({ lat, lon, cameraZoom, bearing }: MapCamera): CameraOptions {
   return { center: [lon, lat], zoom: cameraZoom, bearing };
