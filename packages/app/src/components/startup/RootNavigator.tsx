@@ -21,6 +21,8 @@ export function RootNavigator(): ReactElement {
         <Stack
           screenOptions={{
             headerShown: false,
+            // By default iOS 26 goes back on a swipe anywhere, which competes with maps and sliders.
+            fullScreenGestureEnabled: false,
             contentStyle: { backgroundColor: colors.background },
           }}
           screenLayout={({ children }) => (
