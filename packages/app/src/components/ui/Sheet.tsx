@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import type { LayoutChangeEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -39,6 +39,13 @@ export interface SheetProps {
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const isFocused = useIsFocused();
+
+  // A field behind the sheet would keep the keyboard and receive its input. This effect runs before
+  // the portal mounts the panel, so a field of the sheet still gets its `autoFocus`.
+  useEffect(() => {
+    if (isFocused) Keyboard.dismiss();
+  }, [isFocused]);
+
   if (!isFocused) return null;
   return (
     <Portal>
