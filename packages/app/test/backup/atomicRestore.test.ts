@@ -34,7 +34,7 @@ const archivedRecords = {
 
 /** Wraps `storage` so that `beforeStep` runs before each file operation and SQL statement. */
 function interceptSteps(storage: TestStorage, beforeStep: () => void): PhotoStorage {
-  function intercept<Target extends object>(target: Target): Target {
+  function injectFailures<Target extends object>(target: Target): Target {
     return new Proxy(target, {
       get(_target, key) {
         const member = Reflect.get(target, key);
@@ -43,7 +43,7 @@ function interceptSteps(storage: TestStorage, beforeStep: () => void): PhotoStor
           // A reader's `close` is synchronous and cannot fail the restore.
           if (!("read" in target && key === "close")) beforeStep();
           const value = await member(...parameters);
-          return key === "openReader" || key === "openWriter" ? intercept(value) : value;
+          return key === "openReader" || key === "openWriter" ? injectFailures(value) : value;
         };
       },
     });
@@ -56,7 +56,7 @@ function interceptSteps(storage: TestStorage, beforeStep: () => void): PhotoStor
   };
   const notebook = openNotebook({ ...storage.executor, execute }, () => "");
   isOpen = true;
-  return { notebook, fileStore: intercept<FileStore>(storage.fileStore) };
+  return { notebook, fileStore: injectFailures<FileStore>(storage.fileStore) };
 }
 
 async function prepareRestore(mode: RestoreMode) {

@@ -2,6 +2,7 @@ import type { NotebookRecords, Station } from "@pendage/shared";
 import {
   LATER,
   buildChecklistItem,
+  buildPhoto,
   buildPlane,
   buildProject,
   buildRecords,
@@ -47,10 +48,19 @@ describe("Merge", () => {
     );
   });
 
-  test("keeps the later notes alone when they are a shortened copy", () => {
-    expect(mergeStation({ notes: "Marl.", updatedAt: LATER }, { notes: "Marl. Wet." })?.notes).toBe(
-      "Marl.",
+  test("keeps the longer notes when a later record has only a part of them", () => {
+    const merged = mergeStation({ notes: "Marl.", updatedAt: LATER }, { notes: "Marl. Wet." });
+    expect(merged?.notes).toBe("Marl. Wet.");
+  });
+
+  test("keeps a sketch when a later record of the photo has none", () => {
+    const photo = buildPhoto(station, { annotationPath: "photos/a.annotation.json" });
+    const laterPhoto = { ...photo, annotationPath: null, caption: "Fold", updatedAt: LATER };
+    const merged = mergeRecords(
+      buildNotebook({ photos: [photo] }),
+      buildArchive({ photos: [laterPhoto] }),
     );
+    expect(merged.photos).toEqual([{ ...laterPhoto, annotationPath: photo.annotationPath }]);
   });
 
   test("takes notes that the other phone has already merged", () => {

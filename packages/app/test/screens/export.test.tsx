@@ -21,11 +21,11 @@ async function createFilledContext() {
 /** Renders `url` and returns a function that presses a control and lets its task run. */
 async function openScreen(context: TestContext, url: string) {
   const { user, unmount } = await renderApp(context, url);
-  async function press(role: "button" | "radio" | "checkbox", name: string | RegExp) {
+  async function pressControl(role: "button" | "radio" | "checkbox", name: string | RegExp) {
     await user.press(await screen.findByRole(role, { name }));
     await advanceTime(1000);
   }
-  return { press, unmount };
+  return { pressControl, unmount };
 }
 
 function getSharedPath(context: TestContext): string {
@@ -44,9 +44,9 @@ function pickSharedFile(source: TestContext, target: TestContext) {
 }
 
 async function exportProjectZip(context: TestContext) {
-  const { press, unmount } = await openScreen(context, EXPORT_URL);
-  await press("radio", /^ZIP/);
-  await press("button", "Export ZIP");
+  const { pressControl, unmount } = await openScreen(context, EXPORT_URL);
+  await pressControl("radio", /^ZIP/);
+  await pressControl("button", "Export ZIP");
   unmount();
   pickSharedFile(context, context);
 }
@@ -56,10 +56,10 @@ describe("Export", () => {
     const context = createTestContext();
     const { id } = context.createProject();
     for (const lat of [46.1, 46.2, 46.3]) context.createStation(id, { lat, lon: 5.5 });
-    const { press } = await openScreen(context, `/export/${id}`);
+    const { pressControl } = await openScreen(context, `/export/${id}`);
 
-    await press("radio", /^GeoJSON/);
-    await press("button", "Export GeoJSON");
+    await pressControl("radio", /^GeoJSON/);
+    await pressControl("button", "Export GeoJSON");
 
     expect(JSON.parse(await readSharedText(context))).toMatchObject({
       type: "FeatureCollection",
@@ -71,25 +71,25 @@ describe("Export", () => {
 
   test("the semicolon option writes decimal commas", async () => {
     const context = await createFilledContext();
-    const { press } = await openScreen(context, EXPORT_URL);
-    await press("radio", "Semicolons");
-    await press("button", "Export CSV");
+    const { pressControl } = await openScreen(context, EXPORT_URL);
+    await pressControl("radio", "Semicolons");
+    await pressControl("button", "Export CSV");
     expect(await readSharedText(context)).toContain(";46,7103;5,5572;");
   });
 
   test("a selection leaves the other stations out", async () => {
     const context = await createFilledContext();
-    const { press } = await openScreen(context, EXPORT_URL);
-    await press("radio", /^Selected stations/);
-    await press("checkbox", /^ST-002/);
-    await press("button", "Use 1 station");
-    await press("button", "Export CSV");
+    const { pressControl } = await openScreen(context, EXPORT_URL);
+    await pressControl("radio", /^Selected stations/);
+    await pressControl("checkbox", /^ST-002/);
+    await pressControl("button", "Use 1 station");
+    await pressControl("button", "Export CSV");
     expect((await readSharedText(context)).match(/ST-\d+/g)).toEqual(["ST-002"]);
   });
 
   test("GPX says how many stations it leaves out", async () => {
-    const { press } = await openScreen(await createFilledContext(), EXPORT_URL);
-    await press("radio", /^GPX/);
+    const { pressControl } = await openScreen(await createFilledContext(), EXPORT_URL);
+    await pressControl("radio", /^GPX/);
     expect(screen.getByText("1 station without a position is left out.")).toBeOnTheScreen();
   });
 
@@ -97,11 +97,11 @@ describe("Export", () => {
     const context = await createFilledContext();
     context.printer.renderPdf = () =>
       new Promise((resolve) => setTimeout(() => resolve(new Uint8Array(1)), 10_000));
-    const { press } = await openScreen(context, EXPORT_URL);
-    await press("radio", /^PDF/);
-    await press("button", "Export PDF");
+    const { pressControl } = await openScreen(context, EXPORT_URL);
+    await pressControl("radio", /^PDF/);
+    await pressControl("button", "Export PDF");
 
-    await press("button", "Cancel");
+    await pressControl("button", "Cancel");
     await advanceTime(10_000);
 
     expect(screen.queryByText("Preparing the export")).not.toBeOnTheScreen();
@@ -111,9 +111,9 @@ describe("Export", () => {
   test("a missing photo file is reported before the share sheet opens", async () => {
     const context = await createFilledContext();
     await context.fileStore.deletePath(photo.filePath);
-    const { press } = await openScreen(context, EXPORT_URL);
-    await press("radio", /^ZIP/);
-    await press("button", "Export ZIP");
+    const { pressControl } = await openScreen(context, EXPORT_URL);
+    await pressControl("radio", /^ZIP/);
+    await pressControl("button", "Export ZIP");
     expect(screen.getByText(/missing from this phone for 1 photo \(ST-001\)/)).toBeOnTheScreen();
     expect(context.sharing.shareFile).not.toHaveBeenCalled();
   });
@@ -121,8 +121,8 @@ describe("Export", () => {
   test("a full phone is named as the cause", async () => {
     const context = await createFilledContext();
     context.setStorageFull(true);
-    const { press } = await openScreen(context, EXPORT_URL);
-    await press("button", "Export CSV");
+    const { pressControl } = await openScreen(context, EXPORT_URL);
+    await pressControl("button", "Export CSV");
     expect(screen.getByText(/not enough space on this phone/)).toBeOnTheScreen();
   });
 
@@ -140,11 +140,11 @@ describe("Restore", () => {
     await exportProjectZip(context);
     context.notebook.write((database) => deleteProject(database, project.id));
     await deleteOrphanFiles(context);
-    const { press } = await openScreen(context, "/restore");
+    const { pressControl } = await openScreen(context, "/restore");
 
-    await press("button", "Choose ZIP");
-    await press("radio", /^Replace/);
-    await press("button", "Restore with Replace");
+    await pressControl("button", "Choose ZIP");
+    await pressControl("radio", /^Replace/);
+    await pressControl("button", "Restore with Replace");
 
     expect(screen.getByText("2 stations added to your notebook.")).toBeOnTheScreen();
     expect(await readSnapshot(context)).toEqual(expected);
@@ -156,11 +156,11 @@ describe("Restore", () => {
     jest.setSystemTime(new Date(LATER));
     const newStation = context.createStation(project.id);
     context.notebook.write((database) => updateStation(database, quarry.id, { notes: "Marl." }));
-    const { press } = await openScreen(context, "/restore");
+    const { pressControl } = await openScreen(context, "/restore");
 
-    await press("button", "Choose ZIP");
-    await press("radio", /^Replace/);
-    await press("button", "Restore with Replace");
+    await pressControl("button", "Choose ZIP");
+    await pressControl("radio", /^Replace/);
+    await pressControl("button", "Restore with Replace");
 
     expect(
       screen.getByText(/“Jura mapping camp”. You will lose 1 station and 1 edit/),
@@ -172,9 +172,9 @@ describe("Restore", () => {
     const context = await createFilledContext();
     await exportProjectZip(context);
     context.setStorageFull(true);
-    const { press } = await openScreen(context, "/restore");
-    await press("button", "Choose ZIP");
-    await press("button", "Restore with Merge");
+    const { pressControl } = await openScreen(context, "/restore");
+    await pressControl("button", "Choose ZIP");
+    await pressControl("button", "Restore with Merge");
     expect(screen.getByText(/not enough space on this phone/)).toBeOnTheScreen();
   });
 
@@ -184,38 +184,46 @@ describe("Restore", () => {
     context.documentPicker.setDocuments([
       { name: "notes.txt", uri: context.fileStore.getUri("notes.txt") },
     ]);
-    const { press } = await openScreen(context, "/restore");
-    await press("button", "Choose ZIP");
+    const { pressControl } = await openScreen(context, "/restore");
+    await pressControl("button", "Choose ZIP");
     expect(screen.getByText(/“notes.txt” is not a ZIP file/)).toBeOnTheScreen();
   });
 
   test("dismissing the picker shows no error", async () => {
-    const { press } = await openScreen(createTestContext(), "/restore");
-    await press("button", "Choose ZIP");
+    const { pressControl } = await openScreen(createTestContext(), "/restore");
+    await pressControl("button", "Choose ZIP");
     expect(screen.getByText("Bring a backup back")).toBeOnTheScreen();
   });
 });
 
 describe("Settings", () => {
   test("shows when the notebook was last backed up", async () => {
-    const { press } = await openScreen(createTestContext(), "/settings");
-    await press("button", "Back up notebook, Never backed up");
+    const { pressControl } = await openScreen(createTestContext(), "/settings");
+    await pressControl("button", "Back up notebook, Never backed up");
+    await pressControl("button", "I have saved it");
     expect(screen.getByText("Last backup just now")).toBeOnTheScreen();
+  });
+
+  test("a backup that the user does not confirm is not recorded", async () => {
+    const { pressControl } = await openScreen(createTestContext(), "/settings");
+    await pressControl("button", "Back up notebook, Never backed up");
+    await pressControl("button", "Close");
+    expect(screen.getByText("Never backed up")).toBeOnTheScreen();
   });
 
   test("a notebook backup brings the display settings to a new phone", async () => {
     const oldPhone = await createFilledContext();
     updateSettings({ lengthUnit: "feet" });
     const settingsScreen = await openScreen(oldPhone, "/settings");
-    await settingsScreen.press("button", /^Back up notebook/);
+    await settingsScreen.pressControl("button", /^Back up notebook/);
     settingsScreen.unmount();
     updateSettings({ lengthUnit: "metres" });
     const newPhone = createTestContext();
     pickSharedFile(oldPhone, newPhone);
-    const { press } = await openScreen(newPhone, "/restore");
+    const { pressControl } = await openScreen(newPhone, "/restore");
 
-    await press("button", "Choose ZIP");
-    await press("button", "Restore with Merge");
+    await pressControl("button", "Choose ZIP");
+    await pressControl("button", "Restore with Merge");
 
     expect(useSettings.getState().lengthUnit).toBe("feet");
   });

@@ -22,7 +22,7 @@ export function BackupSettingsSection(): ReactElement {
   const settings = useSettings();
   const lastBackupAt = useBackupStatus((state) => state.lastBackupAt);
   const [lastEditedProject] = useQuery(listProjects);
-  const fileExport = useFileExport(recordBackup);
+  const fileExport = useFileExport();
 
   return (
     <Section title="Backup">
@@ -42,7 +42,7 @@ export function BackupSettingsSection(): ReactElement {
           onPress={() => router.push("/restore")}
         />
       </ListCard>
-      <FileExportSheets fileExport={fileExport} noun="Backup" />
+      <FileExportSheets fileExport={fileExport} noun="Backup" onConfirmSaved={recordBackup} />
     </Section>
   );
 }

@@ -10,11 +10,14 @@ interface FileExportSheetsProps {
   fileExport: FileExport;
   /** What is being made, capitalized: "Export" or "Backup". */
   noun: string;
+  /** When set, the last button asks the user to confirm: no platform reports a cancelled share. */
+  onConfirmSaved?: () => void;
 }
 
 function ResultSheet({
   fileExport,
   noun,
+  onConfirmSaved,
   result: { files, warnings },
 }: FileExportSheetsProps & { result: ExportResult }): ReactElement {
   const { sharedPaths, shareFile, dismissResult } = fileExport;
@@ -42,7 +45,14 @@ function ResultSheet({
             style={LAYOUT.fill}
           />
         ) : (
-          <Button label="Done" onPress={dismissResult} style={LAYOUT.fill} />
+          <Button
+            label={onConfirmSaved ? "I have saved it" : "Done"}
+            onPress={() => {
+              onConfirmSaved?.();
+              dismissResult();
+            }}
+            style={LAYOUT.fill}
+          />
         )
       }
     >
@@ -70,13 +80,13 @@ function ResultSheet({
 }
 
 /** The progress, the failure or the files of `fileExport`, over the current screen. */
-export function FileExportSheets({ fileExport, noun }: FileExportSheetsProps): ReactElement {
-  const { task, result } = fileExport;
+export function FileExportSheets(props: FileExportSheetsProps): ReactElement {
+  const { task, result } = props.fileExport;
   return (
     <>
-      <ProgressDialog title={`Preparing the ${noun.toLowerCase()}`} task={task} />
-      {result && <ResultSheet fileExport={fileExport} noun={noun} result={result} />}
-      <TaskErrorSheet title={`${noun} failed`} task={task} />
+      <ProgressDialog title={`Preparing the ${props.noun.toLowerCase()}`} task={task} />
+      {result && <ResultSheet {...props} result={result} />}
+      <TaskErrorSheet title={`${props.noun} failed`} task={task} />
     </>
   );
 }

@@ -14,19 +14,15 @@ export interface FileExport {
   dismissResult(): void;
 }
 
-/** Writes files and hands them to the share sheet. `onAllShared` runs once each has been handed. */
-export function useFileExport(onAllShared?: () => void): FileExport {
+/** Writes files and hands them to the share sheet. */
+export function useFileExport(): FileExport {
   const { sharing } = useServices();
   const task = useTask("The file could not be written. Try again.");
   const [result, setResult] = useState<ExportResult | null>(null);
   const [sharedPaths, setSharedPaths] = useState<readonly string[]>([]);
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
-  async function openShareSheet(
-    file: ExportFile,
-    files: readonly ExportFile[],
-    previousPaths: readonly string[],
-  ): Promise<void> {
+  async function shareFile(file: ExportFile): Promise<void> {
     setHasShareFailed(false);
     try {
       await sharing.shareFile(file.path, file.mimeType);
@@ -35,9 +31,7 @@ export function useFileExport(onAllShared?: () => void): FileExport {
       setHasShareFailed(true);
       return;
     }
-    const paths = [...previousPaths, file.path];
-    setSharedPaths(paths);
-    if (files.every(({ path }) => paths.includes(path))) onAllShared?.();
+    setSharedPaths((paths) => [...paths, file.path]);
   }
 
   return {
@@ -54,10 +48,10 @@ export function useFileExport(onAllShared?: () => void): FileExport {
       // The share sheet would cover a warning, and it takes one file at a time.
       const { files, warnings } = newResult;
       if (files[0] && files.length === 1 && warnings.length === 0) {
-        await openShareSheet(files[0], files, []);
+        await shareFile(files[0]);
       }
     },
-    shareFile: (file) => openShareSheet(file, result?.files ?? [], sharedPaths),
+    shareFile,
     dismissResult: () => setResult(null),
   };
 }

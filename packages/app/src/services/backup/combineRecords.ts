@@ -3,6 +3,7 @@ import {
   normalizeSearchText,
   type ChecklistItem,
   type NotebookRecords,
+  type Photo,
   type Project,
   type Station,
 } from "@pendage/shared";
@@ -63,12 +64,14 @@ function replaceStation(local: Station, archived: Station): Station {
   };
 }
 
-/** Keeps both texts unless one contains the other. */
+/**
+ * Keeps both texts, or the one that contains the other. A later `updatedAt` does not prove that the
+ * notes were shortened on purpose: any other field of the station also sets it.
+ */
 function mergeNotes(later: Station, earlier: Station): string {
   if (later.notes.includes(earlier.notes)) return later.notes;
-  if (!earlier.notes.includes(later.notes)) return `${later.notes}\n\n${earlier.notes}`;
-  // Longer notes with the same timestamp are the result of a merge on the other phone.
-  return earlier.updatedAt === later.updatedAt ? earlier.notes : later.notes;
+  if (earlier.notes.includes(later.notes)) return earlier.notes;
+  return `${later.notes}\n\n${earlier.notes}`;
 }
 
 function mergeStation(local: Station, archived: Station): Station {
@@ -78,6 +81,14 @@ function mergeStation(local: Station, archived: Station): Station {
     notes: mergeNotes(later, later === local ? archived : local),
     nextSampleNumber: Math.max(local.nextSampleNumber, archived.nextSampleNumber),
   };
+}
+
+/** A sketch that only one side has is kept, whichever record is later. */
+function mergePhoto(local: Photo, archived: Photo): Photo {
+  const later = selectLater(local, archived);
+  const annotationPath = local.annotationPath ?? archived.annotationPath;
+  if (later.annotationPath !== null || annotationPath === null) return later;
+  return { ...later, filePath: local.filePath, thumbnailPath: local.thumbnailPath, annotationPath };
 }
 
 /** Skips an archived item whose label is already listed under another id, as a default can be. */
@@ -128,7 +139,7 @@ export function mergeRecords(local: NotebookRecords, { records }: ArchiveContent
     minerals: unionById(local.minerals, records.minerals, selectLater),
     fossils: unionById(local.fossils, records.fossils, selectLater),
     samples: unionById(local.samples, records.samples, selectLater),
-    photos: unionById(local.photos, records.photos, selectLater),
+    photos: unionById(local.photos, records.photos, mergePhoto),
     checklistItems: mergeChecklist(local.checklistItems, records.checklistItems),
   };
 }
