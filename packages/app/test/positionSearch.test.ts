@@ -57,3 +57,9 @@ test("a position set on another screen ends the search", async () => {
   search.handleFix(buildFix(3));
   expect(readStation()).toMatchObject(position);
 });
+
+test("a refresh keeps a stored position that is more accurate and within the fix's error", async () => {
+  const { search, readStation } = await startSearch({ lat: 46.7, lon: 5.5, accuracyM: 3 });
+  search.handleFix(buildFix(65, 40));
+  expect(readStation()).toMatchObject({ lat: 46.7, accuracyM: 3 });
+});

@@ -47,7 +47,7 @@ export function createPositionSearch(notebook: Notebook, stationId: string): Pos
     for (const listener of listeners) listener();
   }
 
-  function stop(): void {
+  function stopSearch(): void {
     setState({ phase: "idle" });
   }
 
@@ -65,32 +65,36 @@ export function createPositionSearch(notebook: Notebook, stationId: string): Pos
     return success;
   }
 
-  function startRefinement(fix: PositionFix): void {
-    if (!storeFix(fix)) return;
+  function startRefinement(): void {
     setState({ phase: "refining" });
     refinementEndMs = Date.now() + REFINEMENT_DURATION_MS;
-    refinementTimer = setTimeout(stop, REFINEMENT_DURATION_MS);
+    refinementTimer = setTimeout(stopSearch, REFINEMENT_DURATION_MS);
   }
 
   function handleFix(fix: PositionFix): void {
     if (state.phase !== "searching" && state.phase !== "refining") return;
     const station = findStation(notebook.database, stationId);
     // Other coordinates mean that the user has set the position by hand, which always wins.
-    if (!station || readCoordinates() !== expectedCoordinates) return stop();
+    if (!station || readCoordinates() !== expectedCoordinates) return stopSearch();
 
+    const fixAccuracyM = fix.accuracyM ?? Infinity;
+    const storedAccuracyM = station.accuracyM ?? Infinity;
     if (state.phase === "refining") {
       // Timers do not run while the app is suspended, so the deadline is checked here too.
-      if (Date.now() > refinementEndMs) return stop();
-      if ((fix.accuracyM ?? Infinity) < (station.accuracyM ?? Infinity)) storeFix(fix);
+      if (Date.now() > refinementEndMs) return stopSearch();
+      if (fixAccuracyM < storedAccuracyM) storeFix(fix);
       return;
     }
     const distanceM = hasCoordinates(station) ? computeDistance(station, fix) : 0;
-    if (distanceM > MAX_UNCONFIRMED_MOVE_M) setState({ phase: "confirming", fix, distanceM });
-    else startRefinement(fix);
+    if (distanceM > MAX_UNCONFIRMED_MOVE_M)
+      return setState({ phase: "confirming", fix, distanceM });
+    // A coarser fix that agrees with the stored position adds nothing to it.
+    const isRedundant = distanceM <= fixAccuracyM && storedAccuracyM < fixAccuracyM;
+    if (isRedundant || storeFix(fix)) startRefinement();
   }
 
   return {
-    stop,
+    stop: stopSearch,
     handleFix,
     getState: () => state,
     subscribe(listener) {
@@ -102,7 +106,7 @@ export function createPositionSearch(notebook: Notebook, stationId: string): Pos
       setState({ phase: "searching" });
     },
     confirmMove() {
-      if (state.phase === "confirming") startRefinement(state.fix);
+      if (state.phase === "confirming" && storeFix(state.fix)) startRefinement();
     },
   };
 }

@@ -8,6 +8,7 @@ import { backUpNotebook } from "../../src/services/backup/backUpNotebook";
 import { EXPORT_FORMATS, exportProject } from "../../src/services/export/exportProject";
 import { storePhoto } from "../../src/services/storePhoto";
 import { buildExportRequest } from "../backup/testStorage";
+import { getButton } from "../support/queries";
 import { advanceTime, renderApp } from "../support/renderApp";
 import { createTestContext, type TestContext } from "../support/testContext";
 
@@ -17,8 +18,6 @@ const CREDENTIALS = {
   key: "secret-0123456789-wxyz",
 };
 const NOTES = "Quarry face.";
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 function createContext(status = 200) {
   const context = createTestContext();

@@ -9,6 +9,7 @@ import type { StationChanges } from "../../src/db/stationRepository";
 import { updateSettings } from "../../src/stores/settingsStore";
 import { JURA_POSITION } from "../fakes/fakeLocationSource";
 import type { FakeOrientationState } from "../fakes/fakeOrientationSensor";
+import { getButton } from "../support/queries";
 import { advanceTime, renderApp } from "../support/renderApp";
 import { createTestContext } from "../support/testContext";
 
@@ -25,7 +26,6 @@ interface CompassOptions {
   hasFix?: boolean;
 }
 
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 const getJuraDeclination = () => computeGeomagneticField(JURA_POSITION, new Date()).declination;
 
 /** The fake phone starts on a bed of 118/32, true north, in the Jura. */

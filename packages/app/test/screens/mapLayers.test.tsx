@@ -12,6 +12,7 @@ import {
   MAP_LAYOUT,
   SEOUL,
 } from "../support/nativeMap";
+import { getButton } from "../support/queries";
 import { renderApp } from "../support/renderApp";
 
 const TEMPLATE = "https://tiles.example.org/{z}/{x}/{y}.png";
@@ -21,8 +22,6 @@ let context: ReturnType<typeof createMapContext>;
 beforeEach(() => {
   context = createMapContext();
 });
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 describe("layers", () => {
   test("tile requests name the app", () => {

@@ -11,6 +11,7 @@ import {
   JURA,
   SEOUL,
 } from "../support/nativeMap";
+import { getButton } from "../support/queries";
 import { advanceTime } from "../support/renderApp";
 
 let context: ReturnType<typeof createMapContext>;
@@ -18,8 +19,6 @@ let context: ReturnType<typeof createMapContext>;
 beforeEach(() => {
   context = createMapContext();
 });
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 async function stopCamera({ lat, lon }: typeof JURA, zoom: number, bearing = 0) {
   const nativeEvent = { center: [lon, lat], zoom, bearing };

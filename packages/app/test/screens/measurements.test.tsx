@@ -4,13 +4,13 @@ import { router } from "expo-router";
 import { listStationMeasurements } from "../../src/db/measurementRepository";
 import { updateSettings } from "../../src/stores/settingsStore";
 import { JURA_POSITION } from "../fakes/fakeLocationSource";
+import { getButton } from "../support/queries";
 import { renderApp } from "../support/renderApp";
 import { createTestContext, type TestContext } from "../support/testContext";
 
 let context: TestContext;
 let stationId: string;
 
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 const getRadio = (name: string) => screen.getByRole("radio", { name });
 const listSaved = () => listStationMeasurements(context.notebook.database, stationId);
 const renderManualEntry = () => renderApp(context, `/station/${stationId}/manual-entry`);
@@ -146,7 +146,16 @@ describe("editing", () => {
     expect(listSaved()).toMatchObject([{ ...reading, structureType: "joint" }]);
   });
 
-  test("retyping an angle makes a compass reading a typed one", async () => {
+  test("retyping only the dip keeps the warnings on the azimuth", async () => {
+    const warnings = { isDeclinationVerified: false, hasMagneticInterference: true };
+    context.createPlane(stationId, { source: "sensor", ...warnings });
+    const { user } = await renderEditor("118/32");
+    await user.paste(screen.getByLabelText("Dip"), "35");
+    await user.press(getButton("Save"));
+    expect(listSaved()).toMatchObject([{ dip: 35, ...warnings }]);
+  });
+
+  test("retyping the azimuth makes a compass reading a typed one", async () => {
     context.createPlane(stationId, { source: "sensor", declinationApplied: 3 });
     const { user } = await renderEditor("118/32");
     await user.paste(screen.getByLabelText("Dip direction"), "120");

@@ -7,6 +7,7 @@ import {
   openEditor,
 } from "../photo/photoScreenDriver";
 import { fireLayout } from "../support/layoutEvents";
+import { getButton } from "../support/queries";
 import { advanceTime, renderApp } from "../support/renderApp";
 
 // expo-router's testing library installs a Reanimated mock that keeps no state between renders.
@@ -14,8 +15,6 @@ jest.dontMock("react-native-reanimated");
 jest.mock("../../src/services/rasterizeSvg", () => ({
   rasterizeSvg: async () => Uint8Array.of(0x89),
 }));
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -3,12 +3,9 @@ import { BackHandler } from "react-native";
 import { insertMineral } from "../../src/db/mineralRepository";
 import { countProjectStations, listProjects } from "../../src/db/projectRepository";
 import { updateSettings, useSettings } from "../../src/stores/settingsStore";
+import { getButton } from "../support/queries";
 import { advanceTime, renderApp } from "../support/renderApp";
 import { createTestContext } from "../support/testContext";
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
-}
 
 async function renderProjectForm() {
   const context = createTestContext();

@@ -6,10 +6,9 @@ import { findStation, type StationChanges } from "../../src/db/stationRepository
 import { enqueuePhotoAnalysis } from "../../src/services/photoAnalysis";
 import { storePhoto } from "../../src/services/storePhoto";
 import type { FakeSpeechState } from "../fakes/fakeSpeechRecognizer";
+import { getButton } from "../support/queries";
 import { advanceTime, renderApp } from "../support/renderApp";
 import { createTestContext } from "../support/testContext";
-
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
 
 function createStationContext(fields?: StationChanges) {
   const context = createTestContext();

@@ -4,15 +4,12 @@ import { countProjectStations } from "../../src/db/projectRepository";
 import { findStation } from "../../src/db/stationRepository";
 import * as PositionSectionModule from "../../src/components/position/PositionSection";
 import { FAKE_FIX_INTERVAL_MS, JURA_POSITION } from "../fakes/fakeLocationSource";
+import { getButton } from "../support/queries";
 import { advanceTime, renderApp } from "../support/renderApp";
 import { createTestContext } from "../support/testContext";
 import { listStationSummaries } from "../../src/db/stationListRepository";
 
 const DISTANT_POSITION = { ...JURA_POSITION, lat: JURA_POSITION.lat + 0.27 };
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
-}
 
 async function renderNewStation(locationState = {}) {
   const context = createTestContext();
@@ -192,6 +189,7 @@ describe("saving", () => {
     const { context, project, user, readStation } = await renderStoredStation();
     act(() => void context.createStation(project.id));
     await user.press(getButton("Code, name and date"));
+    await user.paste(screen.getByLabelText("Code"), "ST-00");
     await user.paste(screen.getByLabelText("Code"), "ST-002");
     expect(screen.getByText("ST-002 is already in use")).toBeOnTheScreen();
     expect(readStation().code).toBe("ST-001");

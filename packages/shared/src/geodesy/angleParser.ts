@@ -22,6 +22,9 @@ export function normalizeCoordinateText(text: string): string {
 
 function parseAngle(text: string, axis: keyof Coordinates): Result<number> {
   const { name, limit, letters, example } = AXES[axis];
+  if (/['′’]\s*[\d.,]+s\b/.test(text)) {
+    return createFailure("Write ″ for seconds, and a capital S for south");
+  }
   const match = ANGLE_PATTERN.exec(
     normalizeCoordinateText(text)
       .replace(",", ".")

@@ -104,3 +104,8 @@ export function selectAxisEnd(azimuth: number, quadrantAzimuth: number): number 
   if (Math.abs(separation - 90) <= MIN_QUADRANT_MARGIN) return null;
   return normalizeAzimuth(separation < 90 ? azimuth : azimuth + 180);
 }
+
+/** Azimuths are written with three digits and inclinations with two, so "30/090" is reversed. */
+export function isReversedPair({ bearing, inclination }: AttitudeSyntax): boolean {
+  return /^\d\d?(\.|$)/.test(bearing) && /^[0-3]\d\d(\.|$)/.test(inclination);
+}

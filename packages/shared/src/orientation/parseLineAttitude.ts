@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, formatAzimuth, type Result } from "../common";
 import { parseBoundedAngle } from "./angleFields";
 import type { LineAttitude } from "./attitude";
-import { parseAttitudeSyntax, parseBearing, selectAxisEnd } from "./attitudeSyntax";
+import { isReversedPair, parseAttitudeSyntax, parseBearing, selectAxisEnd } from "./attitudeSyntax";
 import { formatQuadrant } from "./notation";
 
 const SYNTAX_ERROR = "Not read as a line. Write it like 130/25, 25 to 130 or 25 S50E.";
@@ -14,6 +14,11 @@ export function parseLineAttitude(text: string): Result<LineAttitude> {
   if (!bearing.success) return bearing;
   const plunge = parseBoundedAngle(syntax.inclination, "Plunge");
   if (!plunge.success) return plunge;
+  if (syntax.order === "bearingFirst" && isReversedPair(syntax)) {
+    return createFailure(
+      `Write the trend first, with three digits: ${syntax.inclination}/${syntax.bearing}`,
+    );
+  }
   if (syntax.quadrantAzimuth === null) {
     return createSuccess({ trend: bearing.data, plunge: plunge.data });
   }

@@ -10,6 +10,7 @@ import { parseBoundedAngle } from "./angleFields";
 import type { PlaneAttitude } from "./attitude";
 import {
   isBareNumber,
+  isReversedPair,
   parseAttitudeSyntax,
   parseBearing,
   selectAxisEnd,
@@ -29,11 +30,10 @@ function parseDipDirectionAndDip(bearing: string, inclination: string): Result<P
   return dip.success ? createSuccess({ dipDir: dipDir.data, dip: dip.data }) : dip;
 }
 
-/** Azimuths have three digits and dips two, so "30/090" and "45/210" put the dip first. */
-function parseBareDipDirectionPair({ bearing, inclination }: AttitudeSyntax): PlaneParseResult {
+function parseBareDipDirectionPair(syntax: AttitudeSyntax): PlaneParseResult {
+  const { bearing, inclination } = syntax;
   const result = parseDipDirectionAndDip(bearing, inclination);
-  const isDipFirst = /^\d\d?(\.|$)/.test(bearing) && /^[0-3]\d\d(\.|$)/.test(inclination);
-  if (!isDipFirst) return result;
+  if (!isReversedPair(syntax)) return result;
 
   const swappedResult = parseDipDirectionAndDip(inclination, bearing);
   if (result.success) return swappedResult;
@@ -77,5 +77,10 @@ export function parsePlaneAttitude(text: string, notation: AttitudeNotation): Pl
 
   const isBarePair = isBareNumber(syntax.bearing) && syntax.quadrantAzimuth === null;
   if (isBarePair && notation === "dipDirectionDip") return parseBareDipDirectionPair(syntax);
+  if (isBarePair && isReversedPair(syntax) && Number(syntax.inclination) <= 90) {
+    return createFailure(
+      `Write the strike first, with three digits: ${syntax.inclination}/${syntax.bearing}`,
+    );
+  }
   return parseStrikeAndDip(syntax, isBarePair && notation === "rightHandRule");
 }

@@ -69,7 +69,7 @@ function StationCompass({ station }: { station: Station }): ReactElement {
   function saveReading(reading: LockedReading): void {
     if (!compass.isReadingPending(reading)) return;
     const values = buildPlacementValues(reading, mode, series.description, context);
-    const isSaved = series.save((database) =>
+    const isSaved = series.saveMeasurements((database) =>
       createPlacementMeasurements(database, station.id, values),
     );
     if (isSaved) compass.suspend();
@@ -82,7 +82,11 @@ function StationCompass({ station }: { station: Station }): ReactElement {
     label: "Enter manually",
     onPress: () => router.navigate(`/station/${station.id}/manual-entry`),
   };
-  const descriptionProps = { mode, description: series.description, onChange: series.describe };
+  const descriptionProps = {
+    mode,
+    description: series.description,
+    onChange: series.updateDescription,
+  };
 
   return (
     <Screen

@@ -53,7 +53,7 @@ interface AttitudeFieldsProps {
 
 /** The choice between two numbers, one line of text and a rake, with the fields of each. */
 export function AttitudeFields({ state, measurements }: AttitudeFieldsProps): ReactElement {
-  const { form, suggestion, update } = state;
+  const { form, suggestion, updateForm } = state;
   const notation = useSettings((settings) => settings.attitudeNotation);
   const [isChoosingPlane, setIsChoosingPlane] = useState(false);
   const planes = measurements.filter((measurement) => measurement.kind === "plane");
@@ -61,14 +61,14 @@ export function AttitudeFields({ state, measurements }: AttitudeFieldsProps): Re
 
   function changeMethod(method: AttitudeForm["method"]): void {
     const parentPlane = form.parentPlane ?? (method === "rake" ? (planes.at(-1) ?? null) : null);
-    update({ method, parentPlane });
+    updateForm({ method, parentPlane });
   }
 
   function bindField(field: AttitudeField, label: string): TextFieldProps {
     return {
       label,
       value: form[field],
-      onChangeText: (text) => update({ [field]: text }),
+      onChangeText: (text) => updateForm({ [field]: text }),
       error: state.getError(field),
       style: styles.input,
     };
@@ -114,7 +114,7 @@ export function AttitudeFields({ state, measurements }: AttitudeFieldsProps): Re
           action={{
             label: `Use ${formatPlaneAttitude(suggestion, notation)}`,
             onPress: () =>
-              update({
+              updateForm({
                 method: "numbers",
                 ...formatAngleFields({ kind: "plane", ...suggestion }, notation),
               }),
@@ -151,7 +151,7 @@ export function AttitudeFields({ state, measurements }: AttitudeFieldsProps): Re
           }))}
           value={form.parentPlane?.id ?? null}
           onChange={(id) =>
-            update({ parentPlane: planes.find((plane) => plane.id === id) ?? null })
+            updateForm({ parentPlane: planes.find((plane) => plane.id === id) ?? null })
           }
           onClose={() => setIsChoosingPlane(false)}
         />

@@ -14,7 +14,7 @@ export function LastSavedRow({ series }: { series: MeasurementSeries }): ReactEl
       <Text variant="caption" color="onSurfaceVariant" style={LAYOUT.shrink}>
         Last saved <Text variant="number">{attitudes.join(" + ")}</Text>
       </Text>
-      <Button variant="link" label="Undo" onPress={series.undo} />
+      <Button variant="link" label="Undo" onPress={series.undoLastSave} />
     </View>
   );
 }

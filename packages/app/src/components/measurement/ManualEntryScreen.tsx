@@ -58,7 +58,7 @@ function ManualEntryForm({ station }: { station: Station }): ReactElement {
 
   function changeKind(kind: Measurement["kind"]): void {
     if (kind === form.kind) return;
-    state.update({
+    state.updateForm({
       kind,
       method: form.method === "rake" ? "numbers" : form.method,
       parentPlane: null,
@@ -68,18 +68,27 @@ function ManualEntryForm({ station }: { station: Station }): ReactElement {
   function saveMeasurement(): void {
     state.revealErrors();
     if (!values) return;
-    const isSaved = series.save((database) => [createMeasurement(database, station.id, values)]);
-    if (isSaved) state.update(EMPTY_ATTITUDE_FIELDS);
+    const isSaved = series.saveMeasurements((database) => [
+      createMeasurement(database, station.id, values),
+    ]);
+    if (isSaved) state.updateForm(EMPTY_ATTITUDE_FIELDS);
   }
 
-  const descriptionProps = { mode: form.kind, description, onChange: series.describe };
+  function undoLastSave(): void {
+    if (series.lastSaved.some(({ id }) => id === form.parentPlane?.id)) {
+      state.updateForm({ method: "numbers", parentPlane: null });
+    }
+    series.undoLastSave();
+  }
+
+  const descriptionProps = { mode: form.kind, description, onChange: series.updateDescription };
   return (
     <Screen
       title="Enter manually"
       subtitle={series.subtitle}
       footer={
         <View style={LAYOUT.fill}>
-          <LastSavedRow series={series} />
+          <LastSavedRow series={{ ...series, undoLastSave }} />
           {/* The label repeats how the values were read, because the keyboard can cover the preview. */}
           <Button
             label={values ? `Save ${formatAttitude(values, notation)}` : "Save"}

@@ -74,8 +74,14 @@ function MeasurementForm({ measurement }: { measurement: Measurement }): ReactEl
 
   // The fields are rounded, so untouched ones must not overwrite the reading or its provenance.
   const isRetyped = !isDeepEqual(state.attitude, parseAttitudeForm(initialForm, notation).attitude);
+  // Declination and interference concern the azimuth, so they stay while it is the compass's.
+  const isAzimuthKept =
+    state.form.method === "numbers" && state.form.azimuth === initialForm.azimuth;
+  const retypedProvenance = isAzimuthKept
+    ? { ...getProvenance(measurement), angularDeviation: null }
+    : MANUAL_PROVENANCE;
   const values = isRetyped
-    ? state.attitude && buildMeasurementValues(state.attitude, description, MANUAL_PROVENANCE)
+    ? state.attitude && buildMeasurementValues(state.attitude, description, retypedProvenance)
     : buildMeasurementValues(measurement, description, getProvenance(measurement));
   const hasChanges = isRetyped || !isDeepEqual(description, getDescription(measurement));
   const linkedLineCount = selectLinkedLines(measurement.id, measurements).length;

@@ -9,7 +9,7 @@ import { useSettings } from "../../stores/settingsStore";
 
 export interface AttitudeFormState extends Omit<AttitudeFormResult, "errors"> {
   form: AttitudeForm;
-  update(changes: Partial<AttitudeForm>): void;
+  updateForm(changes: Partial<AttitudeForm>): void;
   /** Returns the error of `field` if it is time to show it. */
   getError(field: AttitudeField): string | undefined;
   /** Call on Save: shows every error of an invalid form, including those of empty fields. */
@@ -29,6 +29,6 @@ export function useAttitudeForm(initialForm: AttitudeForm): AttitudeFormState {
   }
 
   const revealErrors = (): void => setWasRefused(attitude === null);
-  const update = (changes: Partial<AttitudeForm>): void => setForm({ ...form, ...changes });
-  return { form, attitude, suggestion, update, getError, revealErrors };
+  const updateForm = (changes: Partial<AttitudeForm>): void => setForm({ ...form, ...changes });
+  return { form, attitude, suggestion, updateForm, getError, revealErrors };
 }

@@ -18,12 +18,12 @@ export interface MeasurementSeries {
   subtitle: string;
   /** Applies to the next save. */
   description: StructureDescription;
-  describe(changes: Partial<StructureDescription>): void;
+  updateDescription(changes: Partial<StructureDescription>): void;
   /** Runs `insert` in a transaction, and returns false if the write failed. */
-  save(insert: (database: Database) => Measurement[]): boolean;
+  saveMeasurements(insert: (database: Database) => Measurement[]): boolean;
   /** What the last save on this screen added, until it is undone. */
   lastSaved: Measurement[];
-  undo(): void;
+  undoLastSave(): void;
 }
 
 /** The state of a screen that adds measurements to `station`, one after another. */
@@ -36,7 +36,7 @@ export function useMeasurementSeries(station: Station): MeasurementSeries {
   const [lastSaved, setLastSaved] = useState<Measurement[]>([]);
   const description = { ...details, planeType, lineType };
 
-  function describe(changes: Partial<StructureDescription>): void {
+  function updateDescription(changes: Partial<StructureDescription>): void {
     const next = { ...description, ...changes };
     setDetails(next);
     if (changes.planeType ?? changes.lineType) {
@@ -44,13 +44,13 @@ export function useMeasurementSeries(station: Station): MeasurementSeries {
     }
   }
 
-  function save(insert: (database: Database) => Measurement[]): boolean {
+  function saveMeasurements(insert: (database: Database) => Measurement[]): boolean {
     const result = write(insert);
     if (result.success) setLastSaved(result.data);
     return result.success;
   }
 
-  function undo(): void {
+  function undoLastSave(): void {
     const result = write((database) => {
       for (const measurement of lastSaved) deleteMeasurement(database, measurement);
     });
@@ -58,5 +58,13 @@ export function useMeasurementSeries(station: Station): MeasurementSeries {
   }
 
   const subtitle = `${station.code} · ${measurements.length} saved`;
-  return { measurements, subtitle, description, describe, save, lastSaved, undo };
+  return {
+    measurements,
+    subtitle,
+    description,
+    updateDescription,
+    saveMeasurements,
+    lastSaved,
+    undoLastSave,
+  };
 }

@@ -6,6 +6,7 @@ import { updateStation, updateStationPosition } from "../../db/stationRepository
 import { useWrite } from "../../hooks/useWrite";
 import { useSettings } from "../../stores/settingsStore";
 import { Button, FormSheet, SegmentedControl, TextField } from "../ui";
+import { DiscardSheet } from "../ui/DiscardSheet";
 import { AngleField } from "./AngleField";
 import {
   formatAltitudeText,
@@ -48,6 +49,7 @@ export function PositionFormSheet({
   const [format, setFormat] = useState<AngleFormat>(coordinateFormat === "dms" ? "dms" : "decimal");
   const [angles, setAngles] = useState(() => formatAngles(station, format));
   const [altitudeText, setAltitudeText] = useState(formatAltitudeText(station.alt, lengthUnit));
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
 
   const lat = parseAngleText(angles.lat, "lat");
@@ -71,7 +73,7 @@ export function PositionFormSheet({
 
   function changeAngle(axis: Axis, text: AngleText): void {
     // A whole position pasted into one field fills both.
-    const isPasted = text.degrees.length - angles[axis].degrees.length > 1;
+    const isPasted = text.degrees.slice(0, -1) !== angles[axis].degrees;
     const isSingleAngle = parseAngleText(text, axis).success;
     const position = isPasted && !isSingleAngle ? parseCoordinates(text.degrees) : null;
     setAngles(
@@ -93,6 +95,14 @@ export function PositionFormSheet({
     onClose();
   }
 
+  function openMap(): void {
+    onClose();
+    router.navigate(`/station/${station.id}/pick-position`);
+  }
+
+  if (isConfirmingDiscard) {
+    return <DiscardSheet onDiscard={openMap} onCancel={() => setIsConfirmingDiscard(false)} />;
+  }
   return (
     <FormSheet
       title="Position"
@@ -106,10 +116,7 @@ export function PositionFormSheet({
           variant="secondary"
           label="On map"
           accessibilityLabel="Set on the map"
-          onPress={() => {
-            onClose();
-            router.navigate(`/station/${station.id}/pick-position`);
-          }}
+          onPress={hasChanges ? () => setIsConfirmingDiscard(true) : openMap}
         />
       }
     >

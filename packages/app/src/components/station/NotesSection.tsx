@@ -1,6 +1,6 @@
 import { insertWords } from "@pendage/shared";
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStationText } from "../../hooks/useStationText";
 import { useUnsavedTextStore } from "../../stores/unsavedTextStore";
 import { DictationSheet } from "../dictation/DictationSheet";
@@ -24,7 +24,6 @@ export function NotesSection({ stationId, ref }: NotesSectionProps): ReactElemen
   const isFocused = useRef(false);
 
   function startDictation(): void {
-    Keyboard.dismiss();
     setIsDictating(true);
   }
 

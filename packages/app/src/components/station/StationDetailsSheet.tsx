@@ -23,6 +23,7 @@ export function StationDetailsSheet(props: StationDetailsSheetProps): ReactEleme
   const { notebook, DateTimeInput } = useServices();
   const write = useWrite();
   const unsavedText = useUnsavedTextStore((state) => state[stationId]);
+  const [initialCode] = useState(props.code);
   const [codeText, setCodeText] = useState(unsavedText?.code ?? props.code);
   const [nameText, setNameText] = useState(unsavedText?.name ?? props.name ?? "");
   const [codeError, setCodeError] = useState<string>();
@@ -31,15 +32,19 @@ export function StationDetailsSheet(props: StationDetailsSheetProps): ReactEleme
     write((database) => updateStation(database, stationId, { observedAt: date.toISOString() }));
   }
 
-  function changeCode(text: string): void {
-    setCodeText(text);
+  function findCodeError(text: string): string | undefined {
     const code = stationCodeSchema.safeParse(text);
-    if (!code.success) return setCodeError(code.error.issues[0]?.message);
-
+    if (!code.success) return code.error.issues[0]?.message;
     const ownerId = findStationIdByCode(notebook.database, projectId, code.data);
-    if (ownerId && ownerId !== stationId) return setCodeError(`${code.data} is already in use`);
-    setCodeError(undefined);
-    saveStationText(notebook, stationId, { code: code.data });
+    return ownerId && ownerId !== stationId ? `${code.data} is already in use` : undefined;
+  }
+
+  function changeCode(text: string): void {
+    const error = findCodeError(text);
+    setCodeText(text);
+    setCodeError(error);
+    // Earlier keystrokes stored prefixes of a refused code, so the initial one is put back.
+    saveStationText(notebook, stationId, { code: error ? initialCode : text.trim() });
   }
 
   function changeName(text: string): void {
