@@ -21,6 +21,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
+      // "Save Image" in the share sheet needs this key.
+      NSPhotoLibraryAddUsageDescription: "To save a shared photo or stereonet to your library.",
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
     config: { usesNonExemptEncryption: false },

@@ -9,6 +9,7 @@ const EXPECTED_IOS_USAGE_KEYS = [
   "NSLocationWhenInUseUsageDescription",
   "NSMicrophoneUsageDescription",
   "NSMotionUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
   "NSPhotoLibraryUsageDescription",
   "NSSpeechRecognitionUsageDescription",
 ];

@@ -40,7 +40,7 @@ function createPreview(page: Page, projectName: string, textScale: number) {
   const panel = page.getByRole("complementary", { name: "Simulated phone" });
 
   /** Loads `path`. The notebook survives this; the panel's settings return to their defaults. */
-  async function open(path = "/") {
+  async function openPath(path = "/") {
     await expect(page.locator("[data-saving=true]")).toHaveCount(0);
     await page.goto(path);
     await expect(page.locator(".phone").getByRole("heading").first()).toBeVisible({
@@ -48,23 +48,23 @@ function createPreview(page: Page, projectName: string, textScale: number) {
     });
   }
 
-  async function control(action: (panel: Locator) => Promise<unknown>) {
+  async function operatePanel(action: (panel: Locator) => Promise<unknown>) {
     await page.getByRole("button", { name: "Show panel" }).click();
     await action(panel);
     await page.getByRole("button", { name: "Hide panel" }).click();
   }
 
   async function insertRecords(action: (panel: Locator) => Promise<unknown>): Promise<SampleIds> {
-    await open();
-    await control(action);
+    await openPath();
+    await operatePanel(action);
     return JSON.parse(
       (await page.locator("[data-inserted-ids]").getAttribute("data-inserted-ids")) ?? "",
     );
   }
 
   return {
-    open,
-    control,
+    openPath,
+    operatePanel,
     /** Opens Home and adds "Jura mapping camp". `stationId` is its last station, ST-014. */
     loadSampleNotebook: () => insertRecords(() => panel.getByText("Load sample notebook").click()),
     /** Opens Home and adds "Large survey", with 10 random measurements a station. */
@@ -73,7 +73,7 @@ function createPreview(page: Page, projectName: string, textScale: number) {
         await panel.getByLabel("Station count").fill(String(stationCount));
         await panel.getByText("Generate a large project").click({ timeout: 240_000 });
       }),
-    async capture(name: string) {
+    async captureScreen(name: string) {
       await page.waitForTimeout(SHEET_ANIMATION_MS);
       if (textScale !== 1) await page.evaluate(scaleText, textScale);
       await page.screenshot({

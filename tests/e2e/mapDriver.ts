@@ -73,7 +73,7 @@ export function createMapDriver(page: Page) {
 /** Loads the sample notebook and opens its Map tab. */
 export async function openSampleMap(page: Page, preview: Preview) {
   const sampleIds = await preview.loadSampleNotebook();
-  await preview.open(`/project/${sampleIds.projectId}/map`);
+  await preview.openPath(`/project/${sampleIds.projectId}/map`);
   const map = createMapDriver(page);
   await map.waitUntilIdle();
   return { map, ...sampleIds };

@@ -9,7 +9,7 @@ export async function pressButton(page: Page, name: string | RegExp) {
 }
 
 export async function setAirplaneMode(preview: Preview, isOn: boolean) {
-  await preview.control((panel) => panel.getByLabel("Airplane mode").setChecked(isOn));
+  await preview.operatePanel((panel) => panel.getByLabel("Airplane mode").setChecked(isOn));
 }
 
 export async function waitForStatus(page: Page, status: string) {

@@ -1,12 +1,9 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "./actions";
 import { expect } from "./fixtures";
 
 /** A position as fractions of the width and height of the photo being annotated. */
 export type PagePoint = [x: number, y: number];
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** From a station, takes `count` photos and returns to it. */
 export async function takePhotos(page: Page, count: number) {

@@ -1,13 +1,10 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "./actions";
 import { FAKE_ASSISTANT_CREDENTIALS } from "../../dev/fakeAssistant/fakeProvider";
 import { drawRockPhoto } from "../../packages/app/test/recognition/drawnPhotos";
 
 /** The first analysis also downloads and compiles the model. */
 export const ANALYSIS_TIMEOUT_MS = 90_000;
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** From the station screen, imports a photo of a rock with no scale. */
 export async function importRockPhoto(page: Page) {

@@ -1,13 +1,14 @@
 import sharp from "sharp";
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-import { addLabel, drawPath, getButton, selectDrawingOption, takePhotos } from "../photoActions";
+import { addLabel, drawPath, selectDrawingOption, takePhotos } from "../photoActions";
 
 test("a photo is taken, annotated, reloaded and shared with its sketch", async ({
   page,
   preview,
 }) => {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   await takePhotos(page, 2);
 
   await getButton(page, "Photo 1 of 2").click();
@@ -22,7 +23,7 @@ test("a photo is taken, annotated, reloaded and shared with its sketch", async (
   await getButton(page, "Done").click();
   await expect(page.getByTestId("photo-pager").getByTestId("shape-text")).toBeVisible();
 
-  await preview.open(new URL(page.url()).pathname);
+  await preview.openPath(new URL(page.url()).pathname);
   await expect(page.getByTestId("shape-stroke")).toHaveCount(1);
   await getButton(page, "Share").click();
   const download = page.waitForEvent("download");

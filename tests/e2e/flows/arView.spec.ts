@@ -5,11 +5,11 @@ test("turning the phone brings a station into view, and its label opens it", asy
   preview,
 }) => {
   const { projectId } = await preview.loadSampleNotebook();
-  await preview.open(`/ar/${projectId}`);
+  await preview.openPath(`/ar/${projectId}`);
   const label = page.getByTestId("ar-label-ST-013");
   const bearing = Number(/(\d{3})°/.exec(await label.innerText())?.[1]);
   const faceHeading = (heading: number) =>
-    preview.control((panel) => panel.getByLabel("Camera heading").fill(String(heading)));
+    preview.operatePanel((panel) => panel.getByLabel("Camera heading").fill(String(heading)));
 
   await faceHeading(bearing + 90);
   await expect(page.getByTestId("ar-arrow-ST-013")).toBeInViewport();

@@ -1,11 +1,12 @@
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-import { getButton, saveAssistantKey } from "../recognitionSteps";
+import { saveAssistantKey } from "../recognitionSteps";
 
 let originalNotes: string;
 
 test.beforeEach(async ({ page, preview }) => {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   originalNotes = await page.getByRole("textbox", { name: "Notes" }).inputValue();
 });
 

@@ -1,9 +1,6 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.locator(".phone").getByRole("button", { name, exact: true });
-}
 
 async function createProjectAndStation(page: Page) {
   await getButton(page, "New project").click();
@@ -45,7 +42,7 @@ async function measurePoleRadius(page: Page) {
   return Math.hypot(pole.x - net.x, pole.y - net.y) / net.radius;
 }
 
-test.beforeEach(({ preview }) => preview.open());
+test.beforeEach(({ preview }) => preview.openPath());
 
 test("acceptance checks 1 to 3: from a fresh install to a sensor reading", async ({
   page,
@@ -66,7 +63,7 @@ test("acceptance checks 1 to 3: from a fresh install to a sensor reading", async
 
   await test.step("3: a board tilted 30° to the east locks and is saved", async () => {
     // The panel takes true azimuths, so reading 090 back shows that declination was added once.
-    await preview.control(async (panel) => {
+    await preview.operatePanel(async (panel) => {
       await panel.getByLabel("Bed dip direction (true °)").fill("90");
       await panel.getByLabel("Bed dip (°)").fill("30");
     });

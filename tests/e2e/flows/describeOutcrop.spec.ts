@@ -17,7 +17,7 @@ test("an outcrop is described by taps and survives a reload", async ({ page, pre
   await getButton(page, "Add Dolomite").click();
   await getButton(page, "Add a sample").click();
   await getButton(page, "Save sample").click();
-  await preview.open(new URL(page.url()).pathname);
+  await preview.openPath(new URL(page.url()).pathname);
 
   await expect(page.getByLabel(/^Lithology: Dolostone/)).toBeVisible();
   await expect(page.getByLabel("Stratigraphy: Norian, 227.3 – 205.7 Ma")).toBeVisible();

@@ -4,7 +4,7 @@ import { expect, test } from "../fixtures";
 
 test("the PDF of two selected stations has two pages", async ({ page, preview }) => {
   const { projectId } = await preview.loadSampleNotebook();
-  await preview.open(`/export/${projectId}`);
+  await preview.openPath(`/export/${projectId}`);
   await page.getByRole("radio", { name: /^Selected stations/ }).click();
   await page.getByRole("checkbox", { name: /^ST-013/ }).click();
   await page.getByRole("checkbox", { name: /^ST-012/ }).click();

@@ -31,7 +31,7 @@ async function describeFirstOutcrop(page: Page) {
 
 async function recordStation(page: Page, preview: Preview, index: number) {
   const lat = (START_POSITION.lat + index * LATITUDE_STEP).toFixed(5);
-  await preview.control((panel) => panel.getByLabel("Latitude").fill(lat));
+  await preview.operatePanel((panel) => panel.getByLabel("Latitude").fill(lat));
   await getButton(page, "New station").click();
   await expect(page.getByLabel(`Latitude ${lat}° N`)).toBeVisible();
 
@@ -49,7 +49,7 @@ async function recordStation(page: Page, preview: Preview, index: number) {
 test("a field day, from the checklist to a restored backup", async ({ page, preview }) => {
   test.slow();
   const map = createMapDriver(page);
-  await preview.open();
+  await preview.openPath();
 
   await test.step("pack with the checklist", async () => {
     await getButton(page, "Checklist").click();
@@ -84,7 +84,7 @@ test("a field day, from the checklist to a restored backup", async ({ page, prev
     // Nine steps of 0.0005° of latitude are 500 m.
     await expect(page.getByText("500 m · 180° S")).toBeVisible();
     await getButton(page, "View stations in AR").click();
-    await preview.control((panel) => panel.getByLabel("Camera heading").fill("180"));
+    await preview.operatePanel((panel) => panel.getByLabel("Camera heading").fill("180"));
     await expect(page.getByTestId("ar-label-ST-001")).toContainText("500 m");
     await getButton(page, "Back").click();
   });

@@ -1,6 +1,6 @@
 import sharp from "sharp";
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-import { getButton } from "../photoActions";
 
 test("an imported photo is upright, and can be deleted", async ({ page, preview }) => {
   // Stored as landscape, with the EXIF orientation of a phone held upright.
@@ -11,7 +11,7 @@ test("an imported photo is upright, and can be deleted", async ({ page, preview 
     .jpeg()
     .toBuffer();
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
 
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, "Import photos").click();

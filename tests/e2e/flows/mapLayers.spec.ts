@@ -43,7 +43,7 @@ test("each kind of layer is drawn", async ({ page, preview }) => {
 
   await test.step("the choices survive a restart", async () => {
     await map.jumpTo(JURA, 12);
-    await preview.open(new URL(page.url()).pathname);
+    await preview.openPath(new URL(page.url()).pathname);
     await expect(page.getByRole("button", { name: "Layers, World geology" })).toBeVisible();
   });
 });

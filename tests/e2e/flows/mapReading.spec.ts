@@ -5,7 +5,7 @@ test("a geologist reads a unit on the map and starts a station there", async ({
   preview,
 }) => {
   const { projectId } = await preview.loadSampleNotebook();
-  await preview.open(`/project/${projectId}/map`);
+  await preview.openPath(`/project/${projectId}/map`);
   await page.getByTestId("map-view").click({ position: { x: 40, y: 130 } });
 
   await expect(page.getByRole("img", { name: /^Time bar/ })).toBeVisible();

@@ -56,7 +56,7 @@ test("a saved area draws in airplane mode, and the grey grid shows outside it", 
     page.on("request", (request) => {
       if (/geopf|openfreemap|macrostrat/.test(request.url())) tileUrls.push(request.url());
     });
-    await preview.open(`/project/${projectId}/map`);
+    await preview.openPath(`/project/${projectId}/map`);
     await expect.poll(() => classifyMapPixels(page)).toBe("geology");
     await expect(page.getByText("Saved offline")).toBeVisible();
     expect(tileUrls).toEqual([]);

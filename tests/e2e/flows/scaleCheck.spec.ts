@@ -1,16 +1,17 @@
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-import { ANALYSIS_TIMEOUT_MS, getButton, importRockPhoto } from "../recognitionSteps";
+import { ANALYSIS_TIMEOUT_MS, importRockPhoto } from "../recognitionSteps";
 
 test("acceptance check 8: the real model flags a rock without a scale in airplane mode", async ({
   page,
   preview,
 }) => {
-  await preview.open();
+  await preview.openPath();
   await getButton(page, "New project").click();
   await page.getByLabel("Name").fill("Jura");
   await getButton(page, "Create project").click();
   await getButton(page, "New station").click();
-  await preview.control((panel) => panel.getByLabel("Airplane mode").check());
+  await preview.operatePanel((panel) => panel.getByLabel("Airplane mode").check());
   const remoteUrls: string[] = [];
   const previewOrigin = new URL(page.url()).origin;
   page.on("request", (request) => {

@@ -6,7 +6,7 @@ test("a geologist finds the fold axis of the bedding, shares it and opens a read
   preview,
 }) => {
   const { projectId } = await preview.loadSampleNotebook();
-  await preview.open(`/project/${projectId}/stereonet`);
+  await preview.openPath(`/project/${projectId}/stereonet`);
   await page.getByRole("button", { name: /^Filter by type/ }).click();
   await page.getByRole("checkbox", { name: /^Bedding/ }).click();
   await page.getByRole("button", { name: "Done" }).click();

@@ -23,15 +23,15 @@ test("a deleted project is restored with its stations and the same photo bytes",
   preview,
 }) => {
   const { projectId, stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   await takePhotos(page, 2);
-  await preview.open(`/export/${projectId}`);
+  await preview.openPath(`/export/${projectId}`);
   const backupPath = await (await exportFormat(page, "ZIP")).path();
   const expected = await hashPhotoFiles(backupPath);
   // An original and a thumbnail for each photo.
   expect(Object.keys(expected)).toHaveLength(4);
 
-  await preview.open("/");
+  await preview.openPath("/");
   await deleteProject(page, "Jura mapping camp");
   await page.getByRole("button", { name: "Restore from ZIP" }).click();
   await chooseBackup(page, backupPath);
@@ -39,7 +39,7 @@ test("a deleted project is restored with its stations and the same photo bytes",
   await page.getByRole("button", { name: "Restore with Replace" }).click();
   await expect(page.getByText("14 stations added to your notebook.")).toBeVisible();
 
-  await preview.open(`/export/${projectId}`);
+  await preview.openPath(`/export/${projectId}`);
   await expect(page.getByText("14 stations · 70 measurements · 2 photos")).toBeVisible();
   expect(await hashPhotoFiles(await (await exportFormat(page, "ZIP")).path())).toEqual(expected);
 });

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-import { drawPath, getButton } from "../photoActions";
+import { drawPath } from "../photoActions";
 
 test.use({ hasTouch: true });
 
@@ -21,7 +22,7 @@ test("two fingers zoom a sketch without drawing, and strokes stay in image coord
   preview,
 }) => {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   await getButton(page, "New sketch").click();
   const drawingPage = page.getByTestId("drawing-page");
   await expect(drawingPage).toBeVisible();

@@ -9,14 +9,14 @@ test("AR view", async ({ page, preview }) => {
     text: string | RegExp,
     action: (panel: Locator) => Promise<unknown>,
   ) {
-    await preview.control(action);
+    await preview.operatePanel(action);
     await expect(page.locator(".phone").getByText(text).last()).toBeVisible();
     await page.waitForTimeout(LABEL_MOTION_MS);
-    await preview.capture(name);
+    await preview.captureScreen(name);
   }
 
   const { projectId, stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/ar/${projectId}?stationId=${stationId}`);
+  await preview.openPath(`/ar/${projectId}?stationId=${stationId}`);
   await captureState("ar", /^ST-014 /, (panel) => panel.getByLabel("Camera heading").fill("340"));
   await captureState("ar-many", /^ST-014 /, (panel) =>
     panel.getByLabel("Camera heading").fill("190"),
@@ -40,9 +40,11 @@ test("AR view", async ({ page, preview }) => {
     await panel.getByLabel("Location permission").selectOption("granted");
   });
 
-  await preview.open(`/station/${stationId}`);
-  await preview.control((panel) => panel.getByLabel("Camera permission").selectOption("blocked"));
+  await preview.openPath(`/station/${stationId}`);
+  await preview.operatePanel((panel) =>
+    panel.getByLabel("Camera permission").selectOption("blocked"),
+  );
   await page.getByRole("button", { name: "Find in the AR view" }).click();
   await expect(page.getByText("Camera access is off")).toBeVisible();
-  await preview.capture("ar-camera-denied");
+  await preview.captureScreen("ar-camera-denied");
 });

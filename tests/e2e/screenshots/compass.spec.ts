@@ -1,9 +1,6 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.locator(".phone").getByRole("button", { name, exact: true });
-}
 
 function getField(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });
@@ -19,80 +16,80 @@ async function waitForLock(page: Page) {
 
 test("compass", async ({ page, preview }) => {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}/compass`);
+  await preview.openPath(`/station/${stationId}/compass`);
   await getButton(page, "Save").click();
   await waitForLock(page);
-  await preview.capture("compass-locked");
+  await preview.captureScreen("compass-locked");
 
-  await preview.control((panel) => panel.getByLabel("Bed dip direction (true °)").fill("241"));
+  await preview.operatePanel((panel) => panel.getByLabel("Bed dip direction (true °)").fill("241"));
   await expect(getButton(page, /^Save 2nd/)).toBeVisible();
-  await preview.capture("compass-two-readings");
+  await preview.captureScreen("compass-two-readings");
 
   await selectOption(page, "Line");
   await waitForLock(page);
-  await preview.capture("compass-line");
+  await preview.captureScreen("compass-line");
 
   await selectOption(page, "Plane + line");
   await getButton(page, "Fault").click();
   await getButton(page, "Slickenline").click();
   await getButton(page, "Slip sense").click();
-  await preview.capture("compass-slip-sense");
+  await preview.captureScreen("compass-slip-sense");
   await selectOption(page, "Normal");
   await waitForLock(page);
-  await preview.capture("compass-plane-and-line");
+  await preview.captureScreen("compass-plane-and-line");
 
   await getButton(page, "Compass help").click();
-  await preview.capture("compass-help");
+  await preview.captureScreen("compass-help");
   await getButton(page, "Close").click();
 
-  await preview.control(async (panel) => {
+  await preview.operatePanel(async (panel) => {
     await panel.getByLabel("Tremor (°)").fill("4");
     await panel.getByLabel("Magnet nearby").check();
   });
   await selectOption(page, "Plane");
   await expect(page.getByText(/^Magnetic interference/)).toBeVisible();
-  await preview.capture("compass-interference");
+  await preview.captureScreen("compass-interference");
 
-  await preview.control((panel) => panel.getByLabel("Has a magnetometer").uncheck());
+  await preview.operatePanel((panel) => panel.getByLabel("Has a magnetometer").uncheck());
   await expect(page.getByText(/^Compass unavailable/)).toBeVisible();
-  await preview.capture("compass-no-magnetometer");
+  await preview.captureScreen("compass-no-magnetometer");
 
-  await preview.control((panel) => panel.getByLabel("Motion sensors").selectOption("Silent"));
+  await preview.operatePanel((panel) => panel.getByLabel("Motion sensors").selectOption("Silent"));
   await expect(page.getByRole("heading", { name: /^Compass unavailable/ })).toBeVisible();
-  await preview.capture("compass-no-signal");
+  await preview.captureScreen("compass-no-signal");
 });
 
 test("manual entry and editing", async ({ page, preview }) => {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}/manual-entry`);
+  await preview.openPath(`/station/${stationId}/manual-entry`);
   await getField(page, "Dip direction").fill("118");
   await getField(page, "Dip").fill("95");
-  await preview.capture("manual-entry-error");
+  await preview.captureScreen("manual-entry-error");
 
   await selectOption(page, "Text");
   await getField(page, "Attitude").fill("118/32SE");
-  await preview.capture("manual-entry-suggestion");
+  await preview.captureScreen("manual-entry-suggestion");
   await getField(page, "Attitude").fill("N45 30NO");
-  await preview.capture("manual-entry-text");
+  await preview.captureScreen("manual-entry-text");
   await getButton(page, "Save").click();
 
   await selectOption(page, "Line");
   await selectOption(page, "Rake");
   await getField(page, "Rake angle").fill("40");
-  await preview.capture("manual-entry-rake");
+  await preview.captureScreen("manual-entry-rake");
   await getButton(page, "Save").click();
 
-  await preview.open(`/station/${stationId}/compass`);
-  await preview.control((panel) => panel.getByLabel("Poor calibration").check());
+  await preview.openPath(`/station/${stationId}/compass`);
+  await preview.operatePanel((panel) => panel.getByLabel("Poor calibration").check());
   await getButton(page, "Measure again").click();
   await getButton(page, "Save").click();
 
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   const markedRow = getButton(page, /magnetic interference$/).last();
   await markedRow.evaluate((row) => row.scrollIntoView({ block: "center" }));
-  await preview.capture("station-measurements");
+  await preview.captureScreen("station-measurements");
   await markedRow.click();
-  await preview.capture("measurement-edit");
+  await preview.captureScreen("measurement-edit");
   await getButton(page, "Delete measurement").click();
-  await preview.capture("measurement-delete");
+  await preview.captureScreen("measurement-delete");
 });

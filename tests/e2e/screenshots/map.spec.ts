@@ -5,61 +5,61 @@ import { JURA, openSampleMap, SEOUL } from "../mapDriver";
 
 test("map states", async ({ page, preview }) => {
   const { map, projectId, stationId } = await openSampleMap(page, preview);
-  async function capture(name: string) {
+  async function captureMap(name: string) {
     await page.waitForTimeout(800);
     await map.waitUntilIdle();
-    await preview.capture(`map-${name}`);
+    await preview.captureScreen(`map-${name}`);
   }
 
-  await capture("stations");
+  await captureMap("stations");
   await map.jumpTo({ lat: 46.7105, lon: 5.559 }, 15, 35);
-  await capture("turned");
+  await captureMap("turned");
   await map.jumpTo(JURA, 8.5);
   await map.changeLayers(async () => {
-    await preview.capture("map-layers");
+    await preview.captureScreen("map-layers");
     await page.getByRole("button", { name: "Map sheets" }).click();
     await page.getByRole("button", { name: "Published dips" }).click();
     await page.getByRole("button", { name: /^Offline areas/ }).scrollIntoViewIfNeeded();
-    await preview.capture("map-layers-overlays");
+    await preview.captureScreen("map-layers-overlays");
   });
-  await capture("clusters");
+  await captureMap("clusters");
   await map.jumpTo(SEOUL, 9);
-  await capture("outside-france");
+  await captureMap("outside-france");
   await page.getByRole("button", { name: "Turn off" }).click();
   await page.getByRole("button", { name: "Turn off" }).click();
   await map.jumpTo({ lat: 46, lon: 9 }, 4.2);
-  await capture("world-geology");
+  await captureMap("world-geology");
   await map.jumpTo(JURA, 12);
   await map.changeLayers(() => page.getByRole("radio", { name: /^World geology/ }).click());
-  await capture("world-geology-close");
+  await captureMap("world-geology-close");
   await page.getByRole("button", { name: /^Map credits/ }).click();
-  await preview.capture("map-credits");
+  await preview.captureScreen("map-credits");
 
-  await preview.open(`/project/${projectId}/map?goToStationId=${stationId}`);
-  await capture("go-to");
-  await preview.control((panel) => panel.getByLabel("Airplane mode").check());
-  await capture("offline");
+  await preview.openPath(`/project/${projectId}/map?goToStationId=${stationId}`);
+  await captureMap("go-to");
+  await preview.operatePanel((panel) => panel.getByLabel("Airplane mode").check());
+  await captureMap("offline");
   await map.jumpTo({ lat: 30, lon: 10 }, 0.8);
-  await capture("offline-world");
+  await captureMap("offline-world");
 
-  await preview.open(`/station/${stationId}/pick-position`);
-  await capture("pick-position");
+  await preview.openPath(`/station/${stationId}/pick-position`);
+  await captureMap("pick-position");
 });
 
 test("layer forms", async ({ page, preview }) => {
-  await preview.open("/layers");
-  await preview.capture("layers-list");
+  await preview.openPath("/layers");
+  await preview.captureScreen("layers-list");
   await page.getByRole("button", { name: /^Plan IGN/ }).click();
   await page.getByRole("button", { name: "Load a test tile" }).click();
   await page.getByText(/The address works/).waitFor();
-  await preview.capture("layers-address");
+  await preview.captureScreen("layers-address");
   await page.getByRole("button", { name: "Close" }).click();
   await page.getByRole("button", { name: /^Add your own layer/ }).click();
   await page
     .getByLabel("Tile address", { exact: true })
     .fill("https://tiles.example.org/{z}/{x}.png");
   await page.getByRole("button", { name: "Add layer" }).click();
-  await preview.capture("layers-custom-error");
+  await preview.captureScreen("layers-custom-error");
 });
 
 test("real world geology", async ({ page, preview }) => {
@@ -79,6 +79,6 @@ test("real world geology", async ({ page, preview }) => {
     await map.jumpTo(point, zoom);
     await expect.poll(() => map.countFeatures("world-geology-units")).toBeGreaterThan(0);
     await map.waitUntilIdle();
-    await preview.capture(`map-real-${name}`);
+    await preview.captureScreen(`map-real-${name}`);
   }
 });

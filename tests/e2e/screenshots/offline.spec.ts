@@ -10,61 +10,61 @@ async function startDownload(page: Page, center: { lat: number; lon: number }) {
 }
 
 test("offline areas", async ({ page, preview }) => {
-  await preview.open("/offline-areas");
-  await preview.capture("offline-areas-empty");
+  await preview.openPath("/offline-areas");
+  await preview.captureScreen("offline-areas-empty");
 
   const { map } = await openSampleMap(page, preview);
   await map.jumpTo({ lat: 46.7, lon: 5.56 }, 6);
   await pressButton(page, "Download area");
-  await preview.capture("offline-download-refused");
+  await preview.captureScreen("offline-download-refused");
   await map.jumpTo({ lat: 46.7, lon: 5.56 }, 13.5);
-  await preview.capture("offline-download");
+  await preview.captureScreen("offline-download");
   await pressButton(page, "Download");
   await expect(page.getByRole("progressbar")).not.toHaveAttribute("aria-valuenow", "0");
-  await preview.capture("offline-download-progress");
+  await preview.captureScreen("offline-download-progress");
   await waitForStatus(page, "Ready offline");
-  await preview.capture("offline-download-done");
+  await preview.captureScreen("offline-download-done");
   await pressButton(page, "Done");
 
   await startDownload(page, { lat: 46.9, lon: 5.77 });
   await expect(page.getByRole("progressbar")).not.toHaveAttribute("aria-valuenow", "0");
   await pressButton(page, "Pause");
-  await preview.capture("offline-download-paused");
+  await preview.captureScreen("offline-download-paused");
   await pressButton(page, "Close");
 
-  await preview.control((panel) =>
+  await preview.operatePanel((panel) =>
     panel.getByLabel("Tile server failure").selectOption("loginPage"),
   );
   await startDownload(page, { lat: 45.92, lon: 6.87 });
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await preview.capture("offline-download-failed");
+  await preview.captureScreen("offline-download-failed");
   await pressButton(page, "Close");
 
-  await preview.control((panel) =>
+  await preview.operatePanel((panel) =>
     panel.getByLabel("Tile server failure").selectOption("rateLimited"),
   );
   await startDownload(page, { lat: 45.77, lon: 2.96 });
   await expect(page.getByText(/asked for a break/)).toBeVisible();
-  await preview.capture("offline-download-rate-limited");
+  await preview.captureScreen("offline-download-rate-limited");
   await pressButton(page, "Close");
 
   await setAirplaneMode(preview, true);
   await map.jumpTo({ lat: 46.704, lon: 5.566 }, 13.5);
-  await preview.capture("offline-map-edge");
+  await preview.captureScreen("offline-map-edge");
   await pressButton(page, "Download area");
-  await preview.capture("offline-download-offline");
+  await preview.captureScreen("offline-download-offline");
   await pressButton(page, "Close");
   await pressButton(page, /open offline areas/);
-  await preview.capture("offline-areas");
+  await preview.captureScreen("offline-areas");
   await page.getByRole("button", { name: /^Get the world overview/ }).scrollIntoViewIfNeeded();
-  await preview.capture("offline-areas-end");
+  await preview.captureScreen("offline-areas-end");
   await pressButton(page, /^Rename/);
-  await preview.capture("offline-rename");
+  await preview.captureScreen("offline-rename");
   await pressButton(page, "Close");
   await pressButton(page, /^Delete /);
-  await preview.capture("offline-delete");
+  await preview.captureScreen("offline-delete");
   await pressButton(page, "Keep");
   await pressButton(page, /on map$/);
   await map.waitUntilIdle();
-  await preview.capture("offline-area-map");
+  await preview.captureScreen("offline-area-map");
 });

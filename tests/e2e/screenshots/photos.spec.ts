@@ -1,9 +1,10 @@
+import { getButton } from "../actions";
 import { expect, test } from "../fixtures";
-import { addLabel, drawPath, getButton, selectDrawingOption, takePhotos } from "../photoActions";
+import { addLabel, drawPath, selectDrawingOption, takePhotos } from "../photoActions";
 
 test("photos", async ({ page, preview }) => {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   await takePhotos(page, 2);
 
   await getButton(page, "Photo 1 of 2").click();
@@ -23,21 +24,21 @@ test("photos", async ({ page, preview }) => {
   ]);
   await selectDrawingOption(page, "White");
   await addLabel(page, [0.7, 0.3], "Normal fault");
-  await preview.capture("photo-annotate");
+  await preview.captureScreen("photo-annotate");
   await getButton(page, "Done").click();
   await getButton(page, "Add a caption").click();
   await page
     .getByLabel("Caption", { exact: true })
     .fill("Folded limestone and marl, looking north-east");
-  await preview.capture("photo-caption");
+  await preview.captureScreen("photo-caption");
   await getButton(page, "Save caption").click();
-  await preview.capture("photo-viewer");
+  await preview.captureScreen("photo-viewer");
   await getButton(page, "Share").click();
   await expect(getButton(page, "Share image")).toBeEnabled();
-  await preview.capture("photo-share");
+  await preview.captureScreen("photo-share");
   await getButton(page, "Close").click();
   await getButton(page, "Delete photo").click();
-  await preview.capture("photo-delete");
+  await preview.captureScreen("photo-delete");
   await getButton(page, "Cancel").click();
   await getButton(page, "Back").click();
 
@@ -52,33 +53,35 @@ test("photos", async ({ page, preview }) => {
     ]);
   }
   await addLabel(page, [0.3, 0.2], "Anticline");
-  await preview.capture("photo-sketch");
+  await preview.captureScreen("photo-sketch");
   await getButton(page, "Done").click();
   await getButton(page, "New sketch").scrollIntoViewIfNeeded();
-  await preview.capture("photo-grid");
+  await preview.captureScreen("photo-grid");
 
   await getButton(page, "Open camera").click();
-  await preview.capture("camera");
-  await preview.control((panel) => panel.getByLabel("Storage full").check());
+  await preview.captureScreen("camera");
+  await preview.operatePanel((panel) => panel.getByLabel("Storage full").check());
   await getButton(page, "Shutter").click();
   await expect(getButton(page, "Retry")).toBeVisible();
-  await preview.capture("camera-storage-full");
+  await preview.captureScreen("camera-storage-full");
   await getButton(page, "Done").click();
 
-  await preview.control((panel) => panel.getByLabel("Camera in use by another app").check());
+  await preview.operatePanel((panel) => panel.getByLabel("Camera in use by another app").check());
   await getButton(page, "Open camera").click();
-  await preview.capture("camera-unavailable");
+  await preview.captureScreen("camera-unavailable");
   await getButton(page, "Back").click();
-  await preview.control((panel) => panel.getByLabel("Camera permission").selectOption("denied"));
+  await preview.operatePanel((panel) =>
+    panel.getByLabel("Camera permission").selectOption("denied"),
+  );
   await getButton(page, "Open camera").click();
-  await preview.capture("camera-denied");
+  await preview.captureScreen("camera-denied");
 
   await page.evaluate(() => void indexedDB.deleteDatabase("pendage-files"));
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
   await getButton(page, "New sketch").scrollIntoViewIfNeeded();
-  await preview.capture("photo-grid-missing");
+  await preview.captureScreen("photo-grid-missing");
   await getButton(page, /^Photo 1 of/).click();
-  await preview.capture("photo-missing");
+  await preview.captureScreen("photo-missing");
   await getButton(page, "Annotate").click();
-  await preview.capture("photo-sketch-missing");
+  await preview.captureScreen("photo-sketch-missing");
 });

@@ -1,27 +1,27 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "../actions";
 import { test, type Preview } from "../fixtures";
 import {
   ANALYSIS_TIMEOUT_MS,
   fillProviderForm,
-  getButton,
   importRockPhoto,
   saveAssistantKey,
 } from "../recognitionSteps";
 
 async function openSampleStation(preview: Preview) {
   const { stationId } = await preview.loadSampleNotebook();
-  await preview.open(`/station/${stationId}`);
+  await preview.openPath(`/station/${stationId}`);
 }
 
 function selectInPanel(preview: Preview, label: string, value: string) {
-  return preview.control((panel) => panel.getByLabel(label).selectOption(value));
+  return preview.operatePanel((panel) => panel.getByLabel(label).selectOption(value));
 }
 
 async function captureAt(page: Page, preview: Preview, text: string | RegExp, name: string) {
   const element = page.locator(".phone").getByText(text).filter({ visible: true }).last();
   await element.waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
   await element.evaluate((node) => node.scrollIntoView({ block: "center" }));
-  await preview.capture(name);
+  await preview.captureScreen(name);
 }
 
 test("photo recognition", async ({ page, preview }) => {
@@ -33,11 +33,11 @@ test("photo recognition", async ({ page, preview }) => {
     .click();
   await captureAt(page, preview, "Looks like", "recognition-photo");
   await getButton(page, /^Looks like/).click();
-  await preview.capture("recognition-rocks");
+  await preview.captureScreen("recognition-rocks");
   await getButton(page, /^Accept /)
     .last()
     .click();
-  await preview.capture("recognition-replace");
+  await preview.captureScreen("recognition-replace");
   await getButton(page, "Cancel").click();
   await page.getByRole("radio", { name: "Mineral" }).click();
   await getButton(page, /^Accept /)
@@ -46,7 +46,7 @@ test("photo recognition", async ({ page, preview }) => {
   await getButton(page, /^Reject /)
     .last()
     .click();
-  await preview.capture("recognition-minerals");
+  await preview.captureScreen("recognition-minerals");
 });
 
 test("dictation", async ({ page, preview }) => {
@@ -54,7 +54,7 @@ test("dictation", async ({ page, preview }) => {
   await getButton(page, "Dictate at the cursor").click();
   await captureAt(page, preview, /centimetres thick/, "dictation-listening");
   await getButton(page, "Pause").click();
-  await preview.control((panel) => panel.getByLabel("A call interrupts").check());
+  await preview.operatePanel((panel) => panel.getByLabel("A call interrupts").check());
   await getButton(page, "Resume").click();
   await captureAt(page, preview, /was interrupted/, "dictation-interrupted");
   await getButton(page, "Insert").click();
@@ -66,7 +66,7 @@ test("dictation", async ({ page, preview }) => {
   ] as const) {
     await selectInPanel(preview, label, value);
     await getButton(page, "Dictate at the cursor").click();
-    await preview.capture(`dictation-${value}`);
+    await preview.captureScreen(`dictation-${value}`);
     await getButton(page, "Close").click();
   }
 });
@@ -75,19 +75,19 @@ test("assistant", async ({ page, preview }) => {
   await openSampleStation(preview);
   await captureAt(page, preview, /^Optional. Off/, "assistant-off");
   await saveAssistantKey(page);
-  await preview.control((panel) => panel.getByLabel("Airplane mode").check());
+  await preview.operatePanel((panel) => panel.getByLabel("Airplane mode").check());
   await captureAt(page, preview, "Needs connection", "assistant-offline");
-  await preview.control((panel) => panel.getByLabel("Airplane mode").uncheck());
+  await preview.operatePanel((panel) => panel.getByLabel("Airplane mode").uncheck());
   await importRockPhoto(page);
   await getButton(page, "Enrich description").click();
-  await preview.capture("assistant-preview");
+  await preview.captureScreen("assistant-preview");
   await page.getByRole("checkbox", { name: /^Position/ }).click();
   await page.getByRole("checkbox", { name: "Send photo 1" }).click();
   await captureAt(page, preview, /^Reduced to/, "assistant-preview-photo");
 
   await selectInPanel(preview, "Provider's answer", "timeout");
   await getButton(page, "Confirm").click();
-  await preview.capture("assistant-sending");
+  await preview.captureScreen("assistant-sending");
   await getButton(page, "Cancel").click();
   await selectInPanel(preview, "Provider's answer", "401");
   await getButton(page, "Confirm").click();
@@ -98,14 +98,14 @@ test("assistant", async ({ page, preview }) => {
 });
 
 test("model and assistant settings", async ({ page, preview }) => {
-  await preview.open("/settings");
+  await preview.openPath("/settings");
   await captureAt(page, preview, "Photo recognition", "settings-models");
   await getButton(page, /^Cloud API key/).click();
-  await preview.capture("assistant-settings-empty");
+  await preview.captureScreen("assistant-settings-empty");
   await getButton(page, "Enter a key").click();
   await fillProviderForm(page, { endpoint: "http://example.com" });
   await getButton(page, "Save").click();
-  await preview.capture("assistant-settings-form");
+  await preview.captureScreen("assistant-settings-form");
   await fillProviderForm(page);
   await getButton(page, "Save").click();
   await getButton(page, "Test key").click();

@@ -15,8 +15,8 @@ export function useDeleteWithUndo<Row>(
   const write = useWrite();
   return (row, label) => {
     const { success } = write((database) => deleteRow(database, row));
-    const undo = (): void => void write((database) => restoreRow(database, row));
-    if (success) showToast(`${label} removed`, { label: "Undo", onPress: undo });
+    const undoDelete = (): void => void write((database) => restoreRow(database, row));
+    if (success) showToast(`${label} removed`, { label: "Undo", onPress: undoDelete });
     return success;
   };
 }

@@ -63,7 +63,7 @@ export function AssistantScreen({ stationId, kind }: AssistantScreenProps): Reac
   const source = useQuery(findAssistantSource, stationId);
   const { status, profile } = useAssistantProfile();
   const isOnline = useIsOnline();
-  const { state, send, reset } = useAssistantRequest(kind);
+  const { state, sendRequest, resetRequest } = useAssistantRequest(kind);
   const [excludedLabels, setExcludedLabels] = useState<string[]>([]);
   const [photoId, setPhotoId] = useState<string | null>(null);
   if (!source) return <MissingRecordScreen noun="station" />;
@@ -120,12 +120,12 @@ export function AssistantScreen({ stationId, kind }: AssistantScreenProps): Reac
       {...header}
       footer={
         <>
-          {isSending && <Button variant="secondary" label="Cancel" onPress={reset} />}
+          {isSending && <Button variant="secondary" label="Cancel" onPress={resetRequest} />}
           <Button
             label={isOnline ? onlineLabel : "Needs connection"}
             isBusy={isSending}
             isDisabled={!isOnline || (selectedFields.length === 0 && !photo)}
-            onPress={() => void send(selectedFields, photo)}
+            onPress={() => void sendRequest(selectedFields, photo)}
             style={LAYOUT.fill}
           />
         </>

@@ -13,9 +13,9 @@ type RequestState =
 
 interface AssistantRequest {
   state: RequestState;
-  send(fields: AssistantField[], photo: Photo | undefined): Promise<void>;
+  sendRequest(fields: AssistantField[], photo: Photo | undefined): Promise<void>;
   /** Aborts a running request and returns to the preview. */
-  reset(): void;
+  resetRequest(): void;
 }
 
 export function useAssistantRequest(kind: AssistantKind): AssistantRequest {
@@ -36,7 +36,7 @@ export function useAssistantRequest(kind: AssistantKind): AssistantRequest {
     return image.bytes;
   }
 
-  async function send(fields: AssistantField[], photo: Photo | undefined): Promise<void> {
+  async function sendRequest(fields: AssistantField[], photo: Photo | undefined): Promise<void> {
     controller.current?.abort();
     controller.current = new AbortController();
     const { signal } = controller.current;
@@ -49,10 +49,10 @@ export function useAssistantRequest(kind: AssistantKind): AssistantRequest {
     }
   }
 
-  function reset(): void {
+  function resetRequest(): void {
     controller.current?.abort();
     setState({ phase: "preview" });
   }
 
-  return { state, send, reset };
+  return { state, sendRequest, resetRequest };
 }

@@ -32,14 +32,14 @@ interface DictationSheetProps {
 
 export function DictationSheet({ onInsert, onClose }: DictationSheetProps): ReactElement {
   const { system } = useServices();
-  const { state, transcript, start, stop } = useDictation();
+  const { state, transcript, startDictation, stopDictation } = useDictation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isListening = state.phase === "listening";
-  const resume = (): void => void start(transcript);
+  const resumeDictation = (): void => void startDictation(transcript);
 
   function requestClose(): void {
     if (!transcript) return onClose();
-    if (isListening) stop();
+    if (isListening) stopDictation();
     setIsConfirmingDiscard(true);
   }
 
@@ -66,7 +66,7 @@ export function DictationSheet({ onInsert, onClose }: DictationSheetProps): Reac
       <Sheet title="Dictate" onClose={onClose}>
         <EmptyState illustration="fault" {...UNAVAILABLE_MESSAGES[state.reason]}>
           {state.reason === "languageDownloadable" ? (
-            <DownloadLanguageButton locale={state.locale} onRequested={resume} />
+            <DownloadLanguageButton locale={state.locale} onRequested={resumeDictation} />
           ) : (
             <Button variant="secondary" label="Type instead" onPress={onClose} />
           )}
@@ -84,7 +84,7 @@ export function DictationSheet({ onInsert, onClose }: DictationSheetProps): Reac
           <Button
             variant={state.canAskAgain ? "primary" : "link"}
             label="Try again"
-            onPress={resume}
+            onPress={resumeDictation}
           />
         </EmptyState>
       </Sheet>
@@ -104,7 +104,7 @@ export function DictationSheet({ onInsert, onClose }: DictationSheetProps): Reac
             icon={isListening ? "pause" : "mic-outline"}
             label={isListening ? "Pause" : "Resume"}
             isDisabled={state.phase === "starting" || state.phase === "stopping"}
-            onPress={isListening ? stop : resume}
+            onPress={isListening ? stopDictation : resumeDictation}
             style={LAYOUT.fill}
           />
           <Button

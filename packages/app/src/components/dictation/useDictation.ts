@@ -16,8 +16,8 @@ interface Dictation {
   /** Everything heard since mounting, across pauses and interruptions. */
   transcript: string;
   /** Starts a session whose text follows `earlierText`. */
-  start(earlierText: string): Promise<void>;
-  stop(): void;
+  startDictation(earlierText: string): Promise<void>;
+  stopDictation(): void;
 }
 
 /** Listens from mounting until unmounting. It never starts unless recognition is on-device. */
@@ -30,7 +30,7 @@ export function useDictation(): Dictation {
   /** Incremented by each start and by unmounting, which cancels a start that is still waiting. */
   const attemptCount = useRef(0);
 
-  const start = useCallback(
+  const startDictation = useCallback(
     async (earlierText: string) => {
       const attemptNumber = ++attemptCount.current;
       const isCancelled = (): boolean => attemptNumber !== attemptCount.current;
@@ -68,9 +68,9 @@ export function useDictation(): Dictation {
   }, []);
 
   useEffect(() => {
-    void start("");
+    void startDictation("");
     return abort;
-  }, [start, abort]);
+  }, [startDictation, abort]);
 
   useEffect(() => {
     if (isAppActive || !session.current) return;
@@ -78,10 +78,10 @@ export function useDictation(): Dictation {
     setState({ phase: "ended", reason: "interrupted" });
   }, [isAppActive, abort]);
 
-  function stop(): void {
+  function stopDictation(): void {
     setState({ phase: "stopping" });
     session.current?.stop();
   }
 
-  return { state, transcript, start, stop };
+  return { state, transcript, startDictation, stopDictation };
 }

@@ -1,6 +1,7 @@
 import { type Bounds, computeBoundsCamera, WORLD_BASE_LAYER_ID } from "@pendage/map";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMapSources } from "../../hooks/useMapSources";
 import { useLayerCatalog } from "../../stores/mapPreferences";
 import { MapCanvas } from "./MapCanvas";
@@ -15,6 +16,7 @@ interface BoundsMapProps {
 
 function BoundsCanvas(props: { map: MapController; layerIds: readonly string[] }): ReactElement {
   const { map, layerIds } = props;
+  const insets = useSafeAreaInsets();
   const { mapLayers } = useLayerCatalog();
   const layers = useMemo(() => {
     const namedLayers = mapLayers.filter(({ parts }) =>
@@ -28,7 +30,7 @@ function BoundsCanvas(props: { map: MapController; layerIds: readonly string[] }
   return (
     <>
       <MapCanvas map={map} layers={layers} sources={sources} />
-      <View pointerEvents="box-none" style={styles.credits}>
+      <View pointerEvents="box-none" style={[styles.credits, { bottom: insets.bottom }]}>
         <MapCredits layers={layers} viewport={map.viewport} />
       </View>
     </>
@@ -45,5 +47,5 @@ export function BoundsMap({ bounds, layerIds }: BoundsMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  credits: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  credits: { position: "absolute", left: 0, right: 0 },
 });
