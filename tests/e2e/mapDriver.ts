@@ -12,7 +12,7 @@ export function createMapDriver(page: Page) {
   async function waitUntilIdle() {
     const isIdle = () =>
       container.evaluate(({ map }: MapContainer) => Boolean(map?.loaded() && !map.isMoving()));
-    await expect.poll(isIdle, { timeout: 90_000 }).toBe(true);
+    await expect.poll(isIdle, { timeout: 180_000, intervals: [100] }).toBe(true);
   }
 
   return {

@@ -2,6 +2,7 @@ import { CAMERA_MOVE_DURATION_MS, GEOJSON_SOURCE_IDS, MAX_CAMERA_ZOOM } from "@p
 import { type MapCamera, type MapPress, type MapViewProps, PRESS_RADIUS } from "@pendage/map";
 import { type SourceData, STATION_SOURCE_ID, wrapLongitude } from "@pendage/map";
 import { normalizeAzimuth } from "@pendage/shared";
+import isDeepEqual from "fast-deep-equal";
 import { type GeoJSONSource, Map as MapLibreMap, setWorkerUrl } from "maplibre-gl";
 import type { CameraOptions, MapMouseEvent, StyleSpecification } from "maplibre-gl";
 import "maplibre-gl/dist/maplibre-gl.css";
@@ -98,7 +99,8 @@ function BrowserMapView({ mapStyle, sourceData, ref, ...props }: MapViewProps): 
   useEffect(() => {
     if (!loadedMap) return;
     for (const id of GEOJSON_SOURCE_IDS) {
-      if (sourceData[id] === appliedData.current[id]) continue;
+      // A repeated GPS fix would otherwise redraw the map twice a second.
+      if (isDeepEqual(sourceData[id], appliedData.current[id])) continue;
       void loadedMap.getSource<GeoJSONSource>(id)?.setData(sourceData[id]);
     }
     appliedData.current = sourceData;
