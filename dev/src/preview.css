@@ -63,7 +63,7 @@
 .panel input:not([type="checkbox"]),
 .panel select {
   box-sizing: border-box;
-  width: 140px;
+  width: 116px;
   padding: 4px 8px;
   border: 1px solid #cbd5e1;
   border-radius: 8px;
