@@ -62,7 +62,7 @@ async function getDictationStatus(): Promise<DictationStatus> {
   };
 }
 
-function transcribe(locale: string, listener: TranscriptionListener): TranscriptionSession {
+function startTranscription(locale: string, listener: TranscriptionListener): TranscriptionSession {
   let finalText = "";
   let endReason: TranscriptionEndReason = "completed";
   let isStopRequested = false;
@@ -113,7 +113,7 @@ function transcribe(locale: string, listener: TranscriptionListener): Transcript
 export function createDeviceSpeechRecognizer(): SpeechRecognizer {
   return {
     getDictationStatus,
-    transcribe,
+    transcribe: startTranscription,
     // On-device recognition needs no speech permission, whose iOS prompt says audio goes to Apple.
     async requestMicrophonePermission() {
       const { granted, canAskAgain } =

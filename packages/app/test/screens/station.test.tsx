@@ -118,6 +118,15 @@ describe("position", () => {
     expect(readStation().lon).toBeCloseTo(expectedLon, 5);
   });
 
+  test("leaving typed coordinates for the map asks first", async () => {
+    const { user } = await renderStoredStation();
+    await user.press(getButton("Edit position"));
+    await user.paste(screen.getByLabelText("Latitude"), "43,25");
+    await user.press(getButton("Set on the map"));
+    await user.press(getButton("Keep editing"));
+    expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("43,25");
+  });
+
   test("a latitude of 95 is refused and stays in the field", async () => {
     const { user, readStation } = await renderStoredStation(JURA_POSITION);
     await user.press(getButton("Edit position"));

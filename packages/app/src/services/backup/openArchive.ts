@@ -101,7 +101,8 @@ export async function openArchive(
   options: TaskOptions = {},
 ): Promise<VerifiedArchive> {
   const fileReaders: FileReader[] = [];
-  const close = (): void => fileReaders.splice(0).forEach((fileReader) => fileReader.close());
+  const closeReaders = (): void =>
+    fileReaders.splice(0).forEach((fileReader) => fileReader.close());
   try {
     const manifestTracker = createProgressTracker(0, { signal: options.signal });
     const parts: ArchivePart[] = [];
@@ -110,9 +111,9 @@ export async function openArchive(
       fileReaders.push(fileReader);
       parts.push(await readArchivePart(fileReader, name, manifestTracker));
     }
-    return { ...(await verifyParts(parts, options)), close };
+    return { ...(await verifyParts(parts, options)), close: closeReaders };
   } catch (error) {
-    close();
+    closeReaders();
     throw error;
   }
 }
