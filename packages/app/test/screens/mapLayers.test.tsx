@@ -65,7 +65,8 @@ describe("layers", () => {
     await user.press(getButton(/^Layers/));
     fireEvent(screen.getByLabelText("Opacity of Geological map of France"), "valueChange", 35);
     expect(getNativeStyle("france-geology-50k-image", "rasterOpacity")).toBe(0.35);
-    expect(screen.getByTestId("native-map").props.mapStyle).toBe(mapStyle);
+    const nativeMap = screen.getByTestId("native-map", { includeHiddenElements: true });
+    expect(nativeMap.props.mapStyle).toBe(mapStyle);
   });
 
   test("a scale can be pinned", async () => {

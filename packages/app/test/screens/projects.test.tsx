@@ -41,6 +41,17 @@ describe("Home", () => {
     expect(listProjects(context.notebook.database)).toEqual([]);
   });
 
+  test("a screen reader cannot reach the screen behind a sheet", async () => {
+    await renderProjectForm();
+    expect(screen.queryByText("Create your first project")).toBeNull();
+  });
+
+  test("a screen reader reaches the screen again once its sheet is closed", async () => {
+    const { user } = await renderProjectForm();
+    await user.press(getButton("Close"));
+    expect(screen.getByText("Create your first project")).toBeOnTheScreen();
+  });
+
   test("closing a form with typed text asks first", async () => {
     const { user } = await renderProjectForm();
     await user.paste(screen.getByLabelText("Name"), "Vercors");

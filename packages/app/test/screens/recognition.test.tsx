@@ -153,7 +153,7 @@ describe("dictation", () => {
 
   test("Insert puts the text at the cursor", async () => {
     const { user, readNotes } = await renderDictation({ phrase: "north" });
-    const notesInput = screen.getByDisplayValue("Quarry face.");
+    const notesInput = screen.getByDisplayValue("Quarry face.", { includeHiddenElements: true });
     fireEvent(notesInput, "focus");
     fireEvent(notesInput, "selectionChange", { nativeEvent: { selection: { start: 7, end: 7 } } });
     await user.press(getButton("Insert"));

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Modal, Portal, ProgressBar } from "react-native-paper";
 import { RADIUS, SPACE, useAppTheme } from "../../theme";
-import { Button, LAYOUT, Text } from "../ui";
+import { Button, LAYOUT, Text, useModalOverlay } from "../ui";
 import type { Task } from "./useTask";
 
 const BAR_HEIGHT = 8;
@@ -16,6 +16,7 @@ export function ProgressDialog({
   task: Task;
 }): ReactElement | null {
   const { colors } = useAppTheme();
+  useModalOverlay(task.progress !== null);
   if (task.progress === null) return null;
   return (
     <Portal>

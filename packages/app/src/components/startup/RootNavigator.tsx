@@ -2,11 +2,10 @@ import { Stack } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { Portal } from "react-native-paper";
 import { useServices } from "../../providers/ServicesContext";
 import { startBackgroundTasks } from "../../services/backgroundTasks";
 import { useAppTheme } from "../../theme";
-import { LAYOUT } from "../ui";
+import { LAYOUT, OverlayHost } from "../ui";
 import { ToastHost } from "../ui/ToastHost";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 
@@ -27,7 +26,7 @@ export function RootNavigator(): ReactElement {
           }}
           screenLayout={({ children }) => (
             <ScreenErrorBoundary shareDatabaseFile={services.shareDatabaseFile}>
-              <Portal.Host>{children}</Portal.Host>
+              <OverlayHost>{children}</OverlayHost>
             </ScreenErrorBoundary>
           )}
         />

@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_SHADOW, RADIUS, SPACE, useAppTheme } from "../../theme";
 import { IconButton } from "./IconButton";
+import { useModalOverlay } from "./OverlayHost";
 import { Text } from "./Text";
 
 const ENTRY_OFFSET = 320;
@@ -39,6 +40,7 @@ export interface SheetProps {
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const isFocused = useIsFocused();
+  useModalOverlay(isFocused && props.backdrop !== "none");
 
   // A field behind the sheet would keep the keyboard and receive its input. This effect runs before
   // the portal mounts the panel, so a field of the sheet still gets its `autoFocus`.

@@ -15,6 +15,7 @@ export * from "./ListRow";
 export * from "./MissingRecordScreen";
 export * from "./Notice";
 export * from "./OptionSheet";
+export * from "./OverlayHost";
 export * from "./Screen";
 export * from "./Section";
 export * from "./SegmentedControl";
