@@ -81,10 +81,10 @@ describe("image processor", () => {
     const release = jest.fn();
     const context = {
       release,
-      resize(nextSize: typeof size) {
+      resize: jest.fn((nextSize: typeof size) => {
         size = nextSize;
         return context;
-      },
+      }),
       renderAsync: jest.fn(async () => ({
         ...size,
         release,
@@ -108,6 +108,16 @@ describe("image processor", () => {
     mockManipulatorContext(sourceSize);
     const image = await createDeviceImageProcessor().encodeJpeg("a.heic", { maxSide: 4096 });
     expect(image).toEqual({ ...expectedSize, bytes: Uint8Array.of(0xff, 0xd8) });
+  });
+
+  test("a large reduction is made by halving", async () => {
+    const context = mockManipulatorContext({ width: 4032, height: 3024 });
+    await createDeviceImageProcessor().encodeJpeg("a.heic", { maxSide: 640 });
+    expect(context.resize.mock.calls.flat()).toEqual([
+      { width: 2016, height: 1512 },
+      { width: 1008, height: 756 },
+      { width: 640, height: 480 },
+    ]);
   });
 
   test("the encoder's temporary file is deleted", async () => {
