@@ -6,6 +6,7 @@ import {
   type Recognition,
   type RunModel,
 } from "@pendage/shared";
+import { fromByteArray } from "base64-js";
 import { decode } from "jpeg-js";
 import type { ImageProcessor } from "./ImageProcessor";
 import type { LocalModel } from "./LocalModel";
@@ -16,6 +17,22 @@ export interface LocalModelDependencies {
   loadImageModel(): Promise<RunModel>;
   imageProcessor: ImageProcessor;
   speechRecognizer: SpeechRecognizer;
+}
+
+/**
+ * Reduces the image with its aspect ratio, then stretches it to a square, as the training photos
+ * were. One resize would leave the short side sharper than in training, and edges would pass for pens.
+ */
+async function readInputPixels(
+  imageProcessor: ImageProcessor,
+  imageUri: string,
+): Promise<Uint8Array> {
+  const reduced = await imageProcessor.encodeJpeg(imageUri, { maxSide: MODEL_INPUT_SIZE });
+  const square = await imageProcessor.encodeJpeg(
+    `data:image/jpeg;base64,${fromByteArray(reduced.bytes)}`,
+    { width: MODEL_INPUT_SIZE, height: MODEL_INPUT_SIZE },
+  );
+  return decode(square.bytes, { useTArray: true, formatAsRGBA: false }).data;
 }
 
 /** The image model loads on first use. Consecutive calls for one image share one inference. */
@@ -30,9 +47,7 @@ export function createLocalModel({
 
   async function recognizeImage(imageUri: string): Promise<Recognition> {
     if (lastResult?.imageUri === imageUri) return lastResult.recognition;
-    const size = { width: MODEL_INPUT_SIZE, height: MODEL_INPUT_SIZE };
-    const { bytes } = await imageProcessor.encodeJpeg(imageUri, size);
-    const { data: rgbPixels } = decode(bytes, { useTArray: true, formatAsRGBA: false });
+    const rgbPixels = await readInputPixels(imageProcessor, imageUri);
     runModel ??= await loadImageModel();
     const recognition = readModelOutputs(await runModel(createModelInput(rgbPixels)));
     lastResult = { imageUri, recognition };

@@ -2,11 +2,18 @@ import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { computeResizedSize, type ImageProcessor } from "../../src/services/ImageProcessor";
 
-/** Really resizes the image at a `file:` URI, for tests that depend on its pixels. */
+function openImage(uri: string) {
+  const isData = uri.startsWith("data:");
+  return sharp(
+    isData ? Buffer.from(uri.slice(uri.indexOf(",") + 1), "base64") : fileURLToPath(uri),
+  );
+}
+
+/** Really resizes the image at a `file:` or `data:` URI, for tests that depend on its pixels. */
 export function createSharpImageProcessor(): ImageProcessor {
   return {
     async encodeJpeg(uri, resize) {
-      const image = sharp(fileURLToPath(uri)).autoOrient();
+      const image = openImage(uri).autoOrient();
       const size = computeResizedSize((await image.metadata()).autoOrient, resize);
       const bytes = await image
         .resize({ ...size, fit: "fill" })

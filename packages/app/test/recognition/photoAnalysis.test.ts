@@ -1,6 +1,7 @@
 import { selectSuggestions, SPECIMEN_CATEGORIES, type RunModel } from "@pendage/shared";
 import { statSync } from "node:fs";
 import { Socket } from "node:net";
+import sharp from "sharp";
 import { MODEL_PATH } from "../../../../scripts/model/paths";
 import manifest from "../../assets/model/manifest.json";
 import { deletePhoto, findPhoto } from "../../src/db/photoRepository";
@@ -71,6 +72,20 @@ test("acceptance check 8: a rock without a scale has hasScale false", async () =
 test("the same rock with a pen has hasScale true", async () => {
   const { createPhoto, analyzePhotos } = await createAnalysisContext();
   expect(await analyzePhotos(await createPhoto(true))).toMatchObject([{ hasScale: true }]);
+});
+
+test("the model sees no finer detail than a copy that is 320 pixels wide holds", async () => {
+  const { localModel, runModel } = await createAnalysisContext();
+  const raw = { width: 640, height: 320, channels: 1 } as const;
+  const alternatingRows = Uint8Array.from({ length: raw.width * raw.height }, (_, index) =>
+    Math.floor(index / raw.width) % 2 ? 255 : 0,
+  );
+  const png = await sharp(alternatingRows, { raw }).png().toBuffer();
+
+  await localModel.detectScale(`data:image/png;base64,${png.toString("base64")}`);
+
+  const input = runModel.mock.calls[0][0];
+  expect(input[input.length / 2]).toBeCloseTo(0, 1);
 });
 
 test("each category gets three suggestions", async () => {
