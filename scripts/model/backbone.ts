@@ -25,7 +25,8 @@ export function addBackbone(
     const expansion = blockIndex === 0 ? blockInput : addNextLayer(blockInput, "relu6");
     const projection = addNextLayer(addNextLayer(expansion, "relu6"), "none");
     const hasResidual = String(blockInput.shape) === String(projection.shape);
-    blockInput = hasResidual ? graph.addBinaryOperator("add", blockInput, projection) : projection;
+    blockInput = hasResidual ? graph.addSum(blockInput, projection) : projection;
+    activations[activations.length - 1] = blockInput;
   }
   addNextLayer(blockInput, "relu6");
 

@@ -5,15 +5,10 @@ export function computeDotProduct(first: Float32Array, second: Float32Array): nu
   return sum;
 }
 
-/** Sets `target` to `decay * target + factor * source`. */
-export function addScaledVector(
-  target: Float32Array,
-  source: Float32Array,
-  factor: number,
-  decay = 1,
-): void {
+/** Adds `factor * source` to `target`. */
+export function addScaledVector(target: Float32Array, source: Float32Array, factor: number): void {
   for (let index = 0; index < target.length; index++) {
-    target[index] = decay * (target[index] as number) + factor * (source[index] as number);
+    target[index] = (target[index] as number) + factor * (source[index] as number);
   }
 }
 

@@ -1,119 +1,88 @@
-import { addScaledVector, evaluateUnit, type LinearUnit } from "./linearAlgebra";
-import type { Random } from "./Random";
+import type { PerceptronLayers } from "./Perceptron";
 import {
-  ACTIVATION_STEP,
   CELL_COUNT,
+  CHANNEL_COUNT,
   COARSE_CHANNEL_COUNT,
   FINE_CHANNEL_COUNT,
   GRID_SIZE,
-  type ScaleFeatures,
+  QUANTIZATION_STEP,
 } from "./scaleFeatures";
 import { Graph, createDenseLayer, type FeatureMap } from "./tflite/Graph";
 import { loadNodeModel } from "./tflite/loadNodeModel";
 import { serializeGraph } from "./tflite/serializeGraph";
 
-const CHANNEL_COUNT = FINE_CHANNEL_COUNT + COARSE_CHANNEL_COUNT;
-const HIDDEN_UNIT_COUNT = 16;
-const WEIGHT_DECAY = 0.02;
+const WINDOW_OFFSETS = [-1, 0, 1];
+const WINDOW_SIZE = WINDOW_OFFSETS.length;
+const FINE_VALUE_COUNT = WINDOW_SIZE ** 2 * FINE_CHANNEL_COUNT;
+export const WINDOW_VALUE_COUNT = FINE_VALUE_COUNT + COARSE_CHANNEL_COUNT;
 
-/** A perceptron with one hidden layer, applied to every cell of the grid. */
-export interface ScaleHead {
-  hiddenUnits: LinearUnit[];
-  outputUnit: LinearUnit;
-}
+/** A perceptron that is applied to the window around every cell of the grid. */
+export type ScaleHead = PerceptronLayers;
 
-export function createScaleHead(random: Random): ScaleHead {
-  return {
-    hiddenUnits: Array.from({ length: HIDDEN_UNIT_COUNT }, () => ({
-      weights: Float32Array.from({ length: CHANNEL_COUNT }, () =>
-        random.sampleUniform(-0.01, 0.01),
-      ),
-      bias: 0,
-    })),
-    outputUnit: {
-      weights: Float32Array.from({ length: HIDDEN_UNIT_COUNT }, (_, index) =>
-        index % 2 ? 0.3 : -0.3,
-      ),
-      bias: 0,
-    },
-  };
-}
-
-/** Makes one step of stochastic gradient descent on the logistic loss of one cell. */
-export function updateScaleHead(
-  { hiddenUnits, outputUnit }: ScaleHead,
-  row: Float32Array,
-  isObject: boolean,
-  learningRate: number,
-): void {
-  const activations = Float32Array.from(hiddenUnits, (unit) =>
-    Math.max(0, evaluateUnit(unit, row)),
-  );
-  const probability = 1 / (1 + Math.exp(-evaluateUnit(outputUnit, activations)));
-  const step = learningRate * (Number(isObject) - probability);
-  const decay = 1 - learningRate * WEIGHT_DECAY;
-  hiddenUnits.forEach((unit, index) => {
-    const unitStep = activations[index] ? step * (outputUnit.weights[index] ?? 0) : 0;
-    addScaledVector(unit.weights, row, unitStep, decay);
-    unit.bias += unitStep;
+/**
+ * Returns the head's input at one cell: the fine channels of the 3 × 3 cells around it, zero outside
+ * the grid, then its own coarse channels.
+ */
+export function readWindow(cells: Int8Array, cellIndex: number): Int8Array {
+  const values = new Int8Array(WINDOW_VALUE_COUNT);
+  const isInGrid = (coordinate: number): boolean => coordinate >= 0 && coordinate < GRID_SIZE;
+  WINDOW_OFFSETS.forEach((rowOffset, rowIndex) => {
+    WINDOW_OFFSETS.forEach((columnOffset, columnIndex) => {
+      const row = Math.floor(cellIndex / GRID_SIZE) + rowOffset;
+      const column = (cellIndex % GRID_SIZE) + columnOffset;
+      if (!isInGrid(row) || !isInGrid(column)) return;
+      const start = (row * GRID_SIZE + column) * CHANNEL_COUNT;
+      values.set(
+        cells.subarray(start, start + FINE_CHANNEL_COUNT),
+        (rowIndex * WINDOW_SIZE + columnIndex) * FINE_CHANNEL_COUNT,
+      );
+    });
   });
-  addScaledVector(outputUnit.weights, activations, step, decay);
-  outputUnit.bias += step;
+  const end = (cellIndex + 1) * CHANNEL_COUNT;
+  values.set(cells.subarray(end - COARSE_CHANNEL_COUNT, end), FINE_VALUE_COUNT);
+  return values;
 }
 
-/** Adds the head. The image's logit is the largest mean of 2 × 2 cells, so one cell cannot decide. */
+/** Adds the head, and returns the logit of each cell. */
 export function addScaleHead(
   graph: Graph,
   cells: FeatureMap,
-  head: ScaleHead,
-): [cellLogits: FeatureMap, imageLogit: FeatureMap] {
-  const hidden = graph.addConvolution(cells, createDenseLayer(head.hiddenUnits), "relu");
-  const cellLogits = graph.addConvolution(hidden, createDenseLayer([head.outputUnit]), "none");
-  return [cellLogits, graph.addPool("maxPool", graph.addPool("averagePool", cellLogits, 2, 1))];
-}
-
-/** Copies the cached bytes of one fine cell, then those of the coarse cell that holds it. */
-function copyCellBytes(
-  { fine, coarse }: ScaleFeatures,
-  cellIndex: number,
-  target: Float32Array,
-  offset: number,
-): void {
-  const [row, column] = [Math.floor(cellIndex / GRID_SIZE), cellIndex % GRID_SIZE];
-  const coarseIndex = Math.floor(row / 2) * (GRID_SIZE / 2) + Math.floor(column / 2);
-  target.set(
-    fine.subarray(cellIndex * FINE_CHANNEL_COUNT, (cellIndex + 1) * FINE_CHANNEL_COUNT),
-    offset,
+  { hiddenUnits, outputUnit }: ScaleHead,
+): FeatureMap {
+  const [, height, width] = cells.shape;
+  const addChannels = (firstChannel: number, channelCount: number): FeatureMap =>
+    graph.addSlice(cells, [0, 0, 0, firstChannel], [1, height, width, channelCount]);
+  const fineLayer = createDenseLayer(
+    hiddenUnits.map(({ weights, bias }) => ({ weights: weights.slice(0, FINE_VALUE_COUNT), bias })),
+    WINDOW_SIZE,
   );
-  target.set(
-    coarse.subarray(coarseIndex * COARSE_CHANNEL_COUNT, (coarseIndex + 1) * COARSE_CHANNEL_COUNT),
-    offset + FINE_CHANNEL_COUNT,
+  const coarseLayer = createDenseLayer(
+    hiddenUnits.map(({ weights }) => ({ weights: weights.slice(FINE_VALUE_COUNT), bias: 0 })),
   );
+  const hidden = graph.addSum(
+    graph.addConvolution(addChannels(0, FINE_CHANNEL_COUNT), fineLayer, "none"),
+    graph.addConvolution(
+      addChannels(FINE_CHANNEL_COUNT, COARSE_CHANNEL_COUNT),
+      coarseLayer,
+      "none",
+    ),
+    "relu",
+  );
+  return graph.addConvolution(hidden, createDenseLayer([outputUnit]), "none");
 }
 
-/** Returns the activations of one cell. */
-export function readCell(features: ScaleFeatures, cellIndex: number): Float32Array {
-  const row = new Float32Array(CHANNEL_COUNT);
-  copyCellBytes(features, cellIndex, row, 0);
-  addScaledVector(row, row, 0, ACTIVATION_STEP);
-  return row;
-}
-
-/** Compiles `head` alone, which scores all the cells of a sample far faster than JavaScript. */
+/** Compiles `head` alone, which gives the logits of cached cells far faster than JavaScript. */
 export async function compileScaleHead(
   head: ScaleHead,
-): Promise<(features: ScaleFeatures) => Promise<{ cellLogits: Float32Array; imageLogit: number }>> {
+): Promise<(cells: Int8Array) => Promise<Float32Array>> {
   const graph = new Graph();
   const input = graph.addTensor([1, GRID_SIZE, GRID_SIZE, CHANNEL_COUNT]);
-  const cells = graph.addScaling(input, ACTIVATION_STEP);
-  const runModel = await loadNodeModel(
-    serializeGraph(graph, input, addScaleHead(graph, cells, head)),
-  );
+  const output = addScaleHead(graph, graph.addScaling(input, QUANTIZATION_STEP), head);
+  const runModel = await loadNodeModel(serializeGraph(graph, input, [output]));
   const inputValues = new Float32Array(CELL_COUNT * CHANNEL_COUNT);
-  return async (features) => {
-    for (let cellIndex = 0; cellIndex < CELL_COUNT; cellIndex++)
-      copyCellBytes(features, cellIndex, inputValues, cellIndex * CHANNEL_COUNT);
-    const [cellLogits = new Float32Array(), imageLogits] = await runModel(inputValues);
-    return { cellLogits, imageLogit: imageLogits?.[0] ?? NaN };
+  return async (cells) => {
+    inputValues.set(cells);
+    const [cellLogits = new Float32Array()] = await runModel(inputValues);
+    return cellLogits;
   };
 }

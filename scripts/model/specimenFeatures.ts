@@ -26,10 +26,7 @@ function addTextureStatistics(graph: Graph, view: FeatureMap, layers: Convolutio
     .flatMap((activation) => {
       const center = graph.addCrop(activation, Math.floor(activation.shape[1] * MARGIN_FRACTION));
       const mean = graph.addPool("averagePool", center);
-      const variance = graph.addPool(
-        "averagePool",
-        graph.addBinaryOperator("squaredDifference", center, mean),
-      );
+      const variance = graph.addPool("averagePool", graph.addSquaredDifference(center, mean));
       return [mean, graph.addSquareRoot(variance)];
     })
     .reduce((left, right) => graph.addConcatenation(left, right));
@@ -38,8 +35,7 @@ function addTextureStatistics(graph: Graph, view: FeatureMap, layers: Convolutio
 /** Adds the identification embedding: the root of the statistics averaged over two orientations. */
 export function addEmbedding(graph: Graph, input: FeatureMap, layers: Convolution[]): FeatureMap {
   const view = graph.addResize("resizeBilinear", input, VIEW_SIZE);
-  const sum = graph.addBinaryOperator(
-    "add",
+  const sum = graph.addSum(
     addTextureStatistics(graph, view, layers),
     addTextureStatistics(graph, graph.addTranspose(view), layers),
   );

@@ -3,34 +3,29 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { MODEL_INPUT_SIZE, SPECIMEN_CATEGORIES, SPECIMEN_CLASSES } from "@pendage/shared";
 import { readBackboneLayers } from "./backboneWeights";
+import { calibrateScaleHead } from "./calibrateScaleHead";
 import type { LinearUnit } from "./linearAlgebra";
-import { formatPercentage } from "./metrics";
 import { MODEL_DIRECTORY, MODEL_PATH } from "./paths";
 import { listScaleSamples } from "./scaleDataset";
-import { addScaleFeatureMaps, extractScaleFeatures } from "./scaleFeatures";
-import { addScaleHead, type ScaleHead } from "./scaleHead";
+import { addScaleDetector } from "./scaleDetector";
+import { extractScaleFeatures } from "./scaleFeatures";
+import type { ScaleHead } from "./scaleHead";
 import { addEmbedding, computeLayerWeights, extractSpecimenFeatures } from "./specimenFeatures";
 import { listSpecimens } from "./specimens";
 import { Graph, createDenseLayer, type Convolution } from "./tflite/Graph";
 import { serializeGraph } from "./tflite/serializeGraph";
 import { trainClassifier } from "./trainClassifier";
-import { calibrateScaleHead, measureDetectionRate, trainScaleHead } from "./trainScaleHead";
+import { trainScaleHead } from "./trainScaleHead";
 
 /** Shown in Settings. Increase it whenever the weights change. */
-const MODEL_VERSION = "1.0";
+const MODEL_VERSION = "1.1";
 
 async function buildScaleHead(layers: Convolution[]): Promise<ScaleHead> {
-  const samples = await extractScaleFeatures(listScaleSamples(), layers);
-  const head = await trainScaleHead(samples.filter(({ sample }) => !sample.isValidation));
-  const validationSamples = samples.filter(({ sample }) => sample.isValidation);
-  const calibratedHead = await calibrateScaleHead(head, validationSamples);
-
-  const realScales = samples.filter(
-    ({ sample }) => sample.hasScale && sample.compositeSeed === null,
-  );
-  const recall = await measureDetectionRate(calibratedHead, realScales);
-  console.log(`Validation recall on ${realScales.length} real scales: ${formatPercentage(recall)}`);
-  return calibratedHead;
+  const samples = listScaleSamples();
+  const trainingSamples = samples.filter(({ isValidation }) => !isValidation);
+  const validationSamples = samples.filter(({ isValidation }) => isValidation);
+  const head = await trainScaleHead(await extractScaleFeatures(trainingSamples, layers));
+  return calibrateScaleHead(head, validationSamples, layers);
 }
 
 async function buildClassifiers(layers: Convolution[]): Promise<LinearUnit[][]> {
@@ -54,12 +49,7 @@ function buildModel(
 ): Uint8Array {
   const graph = new Graph();
   const input = graph.addTensor([1, MODEL_INPUT_SIZE, MODEL_INPUT_SIZE, 3]);
-  const { fine, coarse } = addScaleFeatureMaps(graph, input, layers);
-  const cells = graph.addConcatenation(
-    fine,
-    graph.addResize("resizeNearestNeighbor", coarse, fine.shape[1]),
-  );
-  const [, scaleLogit] = addScaleHead(graph, cells, scaleHead);
+  const scaleLogit = addScaleDetector(graph, input, layers, scaleHead);
   const embedding = addEmbedding(graph, input, layers);
   const classLogits = classifiers.map((units) =>
     graph.addConvolution(embedding, createDenseLayer(units), "none"),

@@ -11,7 +11,7 @@ import { computeShare, formatPercentage, formatRankAccuracy } from "../../script
 import { listSpecimens } from "../../scripts/model/specimens";
 import { getReferencePath, readReferenceJson } from "./referenceData";
 
-/** Keeps this file under three minutes. */
+/** Limits the duration of this file: an inference takes up to a second in WebAssembly. */
 const MAX_PHOTOS_PER_CATEGORY = 100;
 
 const localModel = createNodeLocalModel();
@@ -46,8 +46,7 @@ test("scale check on the 246 test photos", async () => {
   );
 
   expect(precision).toBeGreaterThanOrEqual(0.85);
-  // A regression floor. The 85% recall target is not reached: see docs/model-card.md.
-  expect(recall).toBeGreaterThanOrEqual(0.7);
+  expect(recall).toBeGreaterThanOrEqual(0.85);
 });
 
 // These floors detect a broken model; the samples are too small to measure a target.

@@ -33,10 +33,38 @@ function drawClast(random: Random): string {
   return `<polygon points="${points}" fill="${color}" opacity="${random.sampleUniform(0.6, 0.95)}"/>`;
 }
 
+/** Draws a crooked stick or root with side branches. */
+function drawTwig(random: Random): string {
+  const color = sampleHsl(random, [20, 45], [5, 35], [18, 70]);
+  const width = random.sampleUniform(1, 4);
+  return repeatMarkup(random.sampleInteger(1, 3), (branchIndex) => {
+    let y = 0;
+    const points = repeatMarkup(random.sampleInteger(4, 10), (index) => {
+      y += random.sampleUniform(-5, 5) + 5 * branchIndex;
+      return `${12 * (index + 2 * branchIndex)},${y} `;
+    });
+    return `<polyline points="${points}" fill="none" stroke="${color}" stroke-width="${width / (1 + branchIndex)}"/>`;
+  });
+}
+
+/** Draws a vein or an open joint that pinches out at both ends. */
+function drawLens(random: Random): string {
+  const [length, width] = [random.sampleLogUniform(40, 240), random.sampleUniform(2, 9)];
+  const curvature = random.sampleUniform(-0.15, 0.15) * length;
+  const drawSide = (sign: number): string =>
+    repeatMarkup(13, (index) => {
+      const position = (sign * (index - 6)) / 6;
+      const thickness = sign * width * random.sampleUniform(0.1, 0.9);
+      return `${(position * length) / 2},${(1 - position ** 2) * (curvature + thickness)} `;
+    });
+  const color = random.sampleItem(["#0c0a08", sampleHsl(random, [20, 60], [0, 25], [65, 95])]);
+  return `<polygon points="${drawSide(1)}${drawSide(-1)}" fill="${color}" opacity="${random.sampleUniform(0.6, 1)}"/>`;
+}
+
 export function drawDistractors(random: Random, imageSize: number): string {
-  return repeatMarkup(random.sampleItem([0, 0, 1, 2]), () => {
+  return repeatMarkup(random.sampleInteger(0, 3), () => {
     const [x, y] = [random.sampleUniform(0, imageSize), random.sampleUniform(0, imageSize)];
-    const draw = random.sampleItem([drawFracture, drawGrass, drawClast]);
+    const draw = random.sampleItem([drawFracture, drawGrass, drawClast, drawTwig, drawLens]);
     return `<g transform="translate(${x} ${y}) rotate(${random.sampleUniform(0, 360)})">${draw(random)}</g>`;
   });
 }

@@ -11,14 +11,19 @@ const OPERATOR_TYPES = {
   multiply: { opcode: 18, optionsType: 21 },
   resizeBilinear: { opcode: 23, optionsType: 15 },
   resizeNearestNeighbor: { opcode: 97, optionsType: 74 },
+  reverse: { opcode: 105, optionsType: 0 },
   slice: { opcode: 65, optionsType: 48 },
+  spaceToDepth: { opcode: 26, optionsType: 19 },
   transpose: { opcode: 39, optionsType: 26 },
   squareRoot: { opcode: 75, optionsType: 0 },
   squaredDifference: { opcode: 99, optionsType: 76 },
 } as const;
-const ACTIVATION_CODES = { none: 0, relu: 1, relu6: 3 } as const;
+const ACTIVATION_CODES = { none: 0, relu: 1, clampToUnit: 2, relu6: 3 } as const;
 const PADDING_CODES = { same: 0, valid: 1 } as const;
+const WIDTH_AXIS = 2;
 const CHANNEL_AXIS = 3;
+
+type Activation = keyof typeof ACTIVATION_CODES;
 
 /** Batch size, height, width and channel count. */
 export type ImageShape = [number, number, number, number];
@@ -51,12 +56,13 @@ export interface Convolution {
   isDepthwise: boolean;
 }
 
-/** Returns a fully connected layer as a 1 × 1 convolution with one output per unit. */
-export function createDenseLayer(units: LinearUnit[]): Convolution {
+/** Returns a convolution with one output per unit. Each unit's weights are in HWC order. */
+export function createDenseLayer(units: LinearUnit[], kernelSize = 1): Convolution {
   const weights = Float32Array.from(units.flatMap((unit) => [...unit.weights]));
   const bias = Float32Array.from(units, (unit) => unit.bias);
+  const inputCount = weights.length / units.length / kernelSize ** 2;
   return {
-    shape: [units.length, 1, 1, weights.length / units.length],
+    shape: [units.length, kernelSize, kernelSize, inputCount],
     weights,
     bias,
     stride: 1,
@@ -75,11 +81,7 @@ export class Graph {
     return tensor;
   }
 
-  addConvolution(
-    input: FeatureMap,
-    layer: Convolution,
-    activation: keyof typeof ACTIVATION_CODES,
-  ): FeatureMap {
+  addConvolution(input: FeatureMap, layer: Convolution, activation: Activation): FeatureMap {
     const [, height, width] = input.shape;
     const { stride, bias, isDepthwise } = layer;
     const depthMultiplierFields = isDepthwise ? [{ int32: 1 }] : [];
@@ -97,13 +99,15 @@ export class Graph {
     );
   }
 
-  /** Adds an elementwise operator. `right` is broadcast to the shape of `left`. */
-  addBinaryOperator(
-    type: "add" | "squaredDifference",
-    left: FeatureMap,
-    right: FeatureMap,
-  ): FeatureMap {
-    return this.addOperator(type, [left, right], left.shape);
+  addSum(left: FeatureMap, right: FeatureMap, activation: Activation = "none"): FeatureMap {
+    return this.addOperator("add", [left, right], left.shape, [
+      { int8: ACTIVATION_CODES[activation] },
+    ]);
+  }
+
+  /** `right` is broadcast to the shape of `left`. */
+  addSquaredDifference(left: FeatureMap, right: FeatureMap): FeatureMap {
+    return this.addOperator("squaredDifference", [left, right], left.shape);
   }
 
   addSquareRoot(input: FeatureMap): FeatureMap {
@@ -137,12 +141,13 @@ export class Graph {
   addCrop(input: FeatureMap, margin: number): FeatureMap {
     const [, height, width, channelCount] = input.shape;
     const shape: ImageShape = [1, height - 2 * margin, width - 2 * margin, channelCount];
-    const begin = this.addTensor([4], Int32Array.of(0, margin, margin, 0));
-    return this.addOperator(
-      "slice",
-      [input, begin, this.addTensor([4], Int32Array.from(shape))],
-      shape,
-    );
+    return this.addSlice(input, [0, margin, margin, 0], shape);
+  }
+
+  /** Keeps the block of `shape` whose first element is at `begin`. */
+  addSlice(input: FeatureMap, begin: ImageShape, shape: ImageShape): FeatureMap {
+    const bounds = [begin, shape].map((values) => this.addTensor([4], Int32Array.from(values)));
+    return this.addOperator("slice", [input, ...bounds], shape);
   }
 
   addResize(
@@ -154,6 +159,12 @@ export class Graph {
     return this.addOperator(type, [input, sizeTensor], [1, size, size, input.shape[3]]);
   }
 
+  /** Swaps left and right. */
+  addMirror(input: FeatureMap): FeatureMap {
+    const axes = this.addTensor([1], Int32Array.of(WIDTH_AXIS));
+    return this.addOperator("reverse", [input, axes], input.shape);
+  }
+
   /** Swaps rows and columns. */
   addTranspose(input: FeatureMap): FeatureMap {
     const [, height, width, channelCount] = input.shape;
@@ -161,11 +172,19 @@ export class Graph {
     return this.addOperator("transpose", [input, permutation], [1, width, height, channelCount]);
   }
 
-  addScaling(input: FeatureMap, factor: number): FeatureMap {
+  /** Halves the height and the width, by concatenating the channels of each 2 × 2 cells. */
+  addSpaceToDepth(input: FeatureMap): FeatureMap {
+    const [, height, width, channelCount] = input.shape;
+    const shape: ImageShape = [1, height / 2, width / 2, 4 * channelCount];
+    return this.addOperator("spaceToDepth", [input], shape, [{ int32: 2 }]);
+  }
+
+  addScaling(input: FeatureMap, factor: number, activation: Activation = "none"): FeatureMap {
     return this.addOperator(
       "multiply",
       [input, this.addTensor([1], Float32Array.of(factor))],
       input.shape,
+      [{ int8: ACTIVATION_CODES[activation] }],
     );
   }
 
