@@ -33,7 +33,7 @@ export async function trainScaleHead(samples: ScaleFeatures[]): Promise<ScaleHea
 
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
     const scoreCells = await compileScaleHead(perceptron.exportLayers());
-    // Photos of real scales wait until the head can locate a scale in them.
+    // Photos of real scales are mined from roundIndex 2, when the head can locate a scale.
     const roundSamples = samples.filter(({ sample }, index) =>
       sample.hasScale && !sample.composite
         ? roundIndex >= 2

@@ -21,7 +21,7 @@ export interface LocalModelDependencies {
 
 /**
  * Reduces the image with its aspect ratio, then stretches it to a square, as the training photos
- * were. One resize would leave the short side sharper than in training, and edges would pass for pens.
+ * were. One resize would leave the short side sharper than in training, which causes false positives.
  */
 async function readInputPixels(
   imageProcessor: ImageProcessor,
